@@ -1,5 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { HOUR_MS, instantOfWallTime, wallTimeIn } from './zones.js';
 
 // A day is a `YYYY-MM-DD` string with no zone, so days compare as plain text.
 
@@ -37,3 +39,17 @@ export const daysBetween = (from, to) => (utcMidnightOf(to) - utcMidnightOf(from
 export const shiftDays = (day, count) => fromLocalDate(addDays(toLocalDate(day), count));
 
 export const shiftMonths = (day, count) => fromLocalDate(addMonths(toLocalDate(day), count));
+
+/** The given day of that month, or the month's last day when it is shorter. */
+export function dayInMonth(year, month, dayOfMonth) {
+  const length = getDaysInMonth(new Date(year, month - 1, 1, 12));
+  return dayOf(year, month, Math.min(dayOfMonth, length));
+}
+
+/** The day that a calendar on the wall in `timeZone` shows at `instant`. */
+export const dayIn = (instant, timeZone) =>
+  new Date(wallTimeIn(instant, timeZone)).toISOString().slice(0, 10);
+
+/** When `hour` o'clock comes on `day` in `timeZone`. */
+export const instantOn = (day, hour, timeZone) =>
+  instantOfWallTime(utcMidnightOf(day) + hour * HOUR_MS, timeZone);
