@@ -1,0 +1,83 @@
+import { gzipSync, strToU8 } from 'fflate';
+
+export const DEFAULT_TIMEOUT_MS = 15_000;
+// Once the server has begun to answer, a slow line gets longer to finish.
+const BODY_PATIENCE = 4;
+// Below this, gzip's own header outweighs what it saves.
+const GZIP_FROM = 256;
+
+/** `unreachable` means that our server gave no verdict, so the call is worth repeating later. */
+export class ApiError extends Error {
+  constructor({ status = 0, code, message, body = null, unreachable = false, cause }) {
+    super(message, { cause });
+    Object.assign(this, { name: 'ApiError', status, code, body, unreachable });
+  }
+}
+
+/** Such as a Wi-Fi portal's page or a proxy's error. */
+export const foreignReply = (status, cause) =>
+  new ApiError({
+    status,
+    code: 'foreign_reply',
+    message: 'The reply did not come from the Expiry Tracker server.',
+    unreachable: true,
+    cause,
+  });
+
+function encode({ body, contentType, gzip }) {
+  if (body === undefined) return { headers: {} };
+  if (body instanceof Uint8Array) {
+    return { body, headers: { 'content-type': contentType ?? 'application/octet-stream' } };
+  }
+  const text = JSON.stringify(body);
+  const headers = { 'content-type': 'application/json' };
+  if (!gzip || text.length < GZIP_FROM) return { body: text, headers };
+  return {
+    body: gzipSync(strToU8(text), { level: 1, mtime: 0 }),
+    headers: { ...headers, 'content-encoding': 'gzip' },
+  };
+}
+
+function decode(status, text) {
+  if (status === 204) return null;
+  let body;
+  try {
+    body = JSON.parse(text);
+  } catch (cause) {
+    throw foreignReply(status, cause);
+  }
+  if (status >= 200 && status < 300) return body;
+  if (typeof body?.error?.code !== 'string') throw foreignReply(status);
+  const { code, message } = body.error;
+  throw new ApiError({ status, code, message, body, unreachable: status >= 500 || status === 429 });
+}
+
+/** The one way to call our server: adds the token, gives up in time, and throws only ApiError. */
+export function createRequest({ baseUrl, getToken, fetch }) {
+  async function exchange(path, init, timeoutMs) {
+    const controller = new AbortController();
+    const giveUpIn = (ms) => setTimeout(() => controller.abort(), ms);
+    let timer = giveUpIn(timeoutMs);
+    try {
+      const response = await fetch(`${baseUrl}${path}`, { ...init, signal: controller.signal });
+      clearTimeout(timer);
+      timer = giveUpIn(timeoutMs * BODY_PATIENCE);
+      return { status: response.status, text: await response.text() };
+    } catch (cause) {
+      const [code, message] = controller.signal.aborted
+        ? ['timeout', 'The server took too long to answer.']
+        : ['no_connection', 'The server could not be reached.'];
+      throw new ApiError({ code, message, unreachable: true, cause });
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  return async function request(path, { method = 'GET', timeoutMs = DEFAULT_TIMEOUT_MS, ...content } = {}) {
+    const { body, headers } = encode(content);
+    const token = await getToken();
+    if (token) headers.authorization = `Bearer ${token}`;
+    const { status, text } = await exchange(path, { method, headers, body }, timeoutMs);
+    return decode(status, text);
+  };
+}

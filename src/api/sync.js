@@ -1,0 +1,26 @@
+import { DEFAULT_TIMEOUT_MS, foreignReply } from './request.js';
+
+// A full push gets about another minute, enough for a poor mobile line.
+const UPLOAD_MS_PER_CHANGE = 30;
+
+function ours(reply, hasOurShape) {
+  if (Number.isFinite(reply?.serverTime) && hasOurShape(reply)) return reply;
+  throw foreignReply(200);
+}
+
+export const syncCalls = (request) => ({
+  async push({ cursor, changes }) {
+    const reply = await request('/sync', {
+      method: 'POST',
+      body: { cursor, changes },
+      gzip: true,
+      timeoutMs: DEFAULT_TIMEOUT_MS + changes.length * UPLOAD_MS_PER_CHANGE,
+    });
+    return ours(reply, ({ results }) => changes.every(({ id }, index) => results?.[index]?.id === id));
+  },
+
+  async pull(since) {
+    const reply = await request(since ? `/sync?since=${encodeURIComponent(since)}` : '/sync');
+    return ours(reply, ({ cursor, profile, spaces }) => cursor && profile && Array.isArray(spaces));
+  },
+});
