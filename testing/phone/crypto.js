@@ -1,0 +1,11 @@
+import { createHash, randomFillSync } from 'node:crypto';
+
+export { randomUUID } from 'node:crypto';
+
+export const CryptoDigestAlgorithm = { SHA256: 'sha256' };
+export const CryptoEncoding = { BASE64: 'base64', HEX: 'hex' };
+
+export const getRandomValues = (array) => randomFillSync(array);
+
+export const digestStringAsync = async (algorithm, text, { encoding = 'hex' } = {}) =>
+  createHash(algorithm).update(text).digest(encoding);

@@ -1,0 +1,43 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import App from '../../App.js';
+import { itemRecord } from '../../scripts/demo/account.js';
+import { fromLocalDate, shiftDays } from '../../src/domain/days.js';
+import { device } from './device.js';
+import { createStandIn, HOME, PROFILE } from './standIn.js';
+
+export const inDays = (days) => shiftDays(fromLocalDate(new Date()), days);
+
+export async function signIn() {
+  fireEvent.press(await screen.findByRole('button', { name: 'Sign in with Google' }));
+}
+
+/** Switches airplane mode. */
+export async function setOnline(online) {
+  device.online = online;
+  await act(async () => device.networkListeners.forEach((tell) => tell()));
+}
+
+/** Closes the app and opens it again on the same phone. */
+export async function relaunch() {
+  await act(async () => screen.unmount());
+  render(<App />);
+}
+
+/**
+ * Mounts the real app on an empty phone and signs in through its button, unless `signedIn` is false.
+ * `items` are the account's, each with at least a name and a date. The other options are the stand-in's:
+ * `profile` (fields to change), `deviceCount` and `routes`. Resolves to the stand-in.
+ */
+export async function renderApp({ signedIn = true, items = [], ...standInOptions } = {}) {
+  const standIn = createStandIn(standInOptions);
+  for (const fields of items) {
+    standIn.store({
+      type: 'item',
+      record: itemRecord({ spaceId: HOME.id, createdBy: PROFILE.id, ...fields }),
+    });
+  }
+  globalThis.fetch = standIn.fetch;
+  render(<App />);
+  if (signedIn) await signIn();
+  return standIn;
+}

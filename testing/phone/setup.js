@@ -1,0 +1,34 @@
+import { format } from 'node:util';
+import { configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
+import { eraseDevice } from './device.js';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// Nothing has a size under Jest, and the list draws only the rows that fit.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: sized(844),
+    measureFirstChildLayout: sized(844),
+    measureItemLayout: sized(80),
+  };
+});
+
+setUpTests();
+configure({ asyncUtilTimeout: 15_000 });
+
+// A warning or an error fails the test. One that expects it spies on the console itself.
+const complaints = [];
+for (const level of ['warn', 'error']) console[level] = (...parts) => complaints.push(format(...parts));
+
+beforeEach(eraseDevice);
+
+afterEach(() => {
+  const seen = complaints.splice(0);
+  if (seen.length > 0) throw new Error(`The console was not quiet:\n${seen.join('\n\n')}`);
+});
