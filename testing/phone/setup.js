@@ -1,5 +1,6 @@
 import { format } from 'node:util';
 import { configure } from '@testing-library/react-native';
+import { phone } from 'expo-notifications';
 import { setUpTests } from 'react-native-reanimated';
 import { eraseDevice } from './device.js';
 
@@ -7,6 +8,20 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+jest.mock('expo-notifications', () => ({
+  __esModule: true,
+  ...require('../notifications.js').createNotifications(require('react-native').Platform.OS),
+}));
+
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  BackgroundTaskStatus: { Restricted: 1, Available: 2 },
+  getStatusAsync: async () => 2,
+  registerTaskAsync: jest.fn(async () => {}),
+}));
 
 // Nothing has a size under Jest, and the list draws only the rows that fit.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
@@ -26,7 +41,10 @@ configure({ asyncUtilTimeout: 15_000 });
 const complaints = [];
 for (const level of ['warn', 'error']) console[level] = (...parts) => complaints.push(format(...parts));
 
-beforeEach(eraseDevice);
+beforeEach(() => {
+  eraseDevice();
+  phone.reset();
+});
 
 afterEach(() => {
   const seen = complaints.splice(0);
