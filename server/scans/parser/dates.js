@@ -37,7 +37,14 @@ const DATE_SHAPES = [
   `\\d\\d?${MARK}20\\d\\d`,
 ];
 // On their own these could be a price, a code or a count.
-const LOOSE_SHAPES = [`\\d\\d \\d\\d ${YEAR}`, '\\d\\d 20\\d\\d', `\\d\\d${MARK}\\d\\d`, '\\d{8}', '\\d{6}'];
+const LOOSE_SHAPES = [
+  `${DAY}${GAP}[a-z]{3,10}${GAP}20\\d\\d`,
+  `\\d\\d \\d\\d ${YEAR}`,
+  '\\d\\d 20\\d\\d',
+  `\\d\\d${MARK}\\d\\d`,
+  '\\d{8}',
+  '\\d{6}',
+];
 const DATE = `(?<!\\d)(?:(?<firm>${DATE_SHAPES.join('|')})|(?<loose>${LOOSE_SHAPES.join('|')}))(?!\\d)`;
 
 const TOKEN = new RegExp(`${WORDING}|${DATE}`, 'g');

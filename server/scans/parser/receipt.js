@@ -17,7 +17,8 @@ const ADJUSTMENT =
 // "EXP 03.27" looks like a priced line.
 const EXPIRY = /^(?:exp(?:iry|ires)?|bbe|mhd|useby|bestbefore(?:end)?)$/;
 
-const AMOUNT = '[£$€]?\\s?(\\d{1,4}[.,]\\s?\\d\\d)';
+// The recognizer has no pound sign and reads one as f, E or L.
+const AMOUNT = '(?:[£$€]\\s?|(?<![a-z])[fel])?(\\d{1,4}[.,]\\s?\\d\\d)';
 const PRICED = new RegExp(
   `^(.*?)(?<![\\d.,/:])(-\\s?)?${AMOUNT}(-)?(?:\\s?(?:€|eur))?(?:\\s?[a-z*]{1,2}(?<!g|ml|l|oz|lb)|\\s[012])?$`,
   'i',
@@ -27,6 +28,7 @@ const RATE = new RegExp(
   'i',
 );
 const LEADING_COUNT = /^([1-9]\d?)(?:\s*[x×*]\s*|\s+(?!(?:pk|pack|pints?|kg|g|ml|l|lb|oz)\b))(?=\p{L}{2})/iu;
+const JOINED_COUNT = /^([1-9])(?=\p{Lu}\p{Ll}{3})/u;
 const TRAILING_COUNT = /\s[x×]\s?([1-9]\d?)$/i;
 const ARTICLE_NUMBER = /\d{5,}(?:\s?[a-z]{1,2}$)?/gi;
 
@@ -42,7 +44,7 @@ function rowOf({ text, confidence }) {
   const rest = text.replace(RATE, ' ').trim();
   const [, words = rest, minus, price, trailingMinus] = PRICED.exec(rest) ?? [];
   return {
-    words: words.replace(ARTICLE_NUMBER, ' ').trim(),
+    words: words.trim().replace(ARTICLE_NUMBER, ' ').trim(),
     letters: lettersOf(words),
     price: price && numberOf(price),
     isRefund: Boolean(minus || trailingMinus),
@@ -67,7 +69,9 @@ function productOf(row, neighbours) {
   const rate =
     row.rate ??
     neighbours.find((other) => other?.rate && !isProduct(other) && explains(other.rate, row.price))?.rate;
-  const count = LEADING_COUNT.exec(row.words) ?? TRAILING_COUNT.exec(row.words);
+  const count = [LEADING_COUNT, JOINED_COUNT, TRAILING_COUNT]
+    .map((shape) => shape.exec(row.words))
+    .find(Boolean);
   return {
     name: count ? row.words.replace(count[0], '') : row.words,
     quantity: rate?.quantity ?? Number(count?.[1] ?? 1),
@@ -76,10 +80,20 @@ function productOf(row, neighbours) {
   };
 }
 
+/** Without a known word for it, the total is the last price that is the sum of all those above it. */
+function totalIndexOf(rows) {
+  const worded = rows.findIndex((row) => TOTAL.test(row.letters));
+  if (worded >= 0) return worded;
+  const priced = rows.filter((row) => row.price !== undefined);
+  const sumOf = (list) => list.reduce((sum, row) => sum + (row.isRefund ? -row.price : row.price), 0);
+  const isSum = (row, index) => index >= 2 && Math.abs(sumOf(priced.slice(0, index)) - row.price) < 0.005;
+  return rows.indexOf(priced.findLast(isSum));
+}
+
 /** The priced product lines above the total, and whether the till's own lines were seen. */
 export function receiptOf(lines) {
   const rows = lines.map(rowOf);
-  const totalAt = rows.findIndex((row) => TOTAL.test(row.letters));
+  const totalAt = totalIndexOf(rows);
   const bought = totalAt < 0 ? rows : rows.slice(0, totalAt);
   const products = bought.flatMap((row, index) => {
     if (!isProduct(row)) return [];

@@ -6,9 +6,12 @@ import { receiptOf } from './receipt.js';
 
 const MAX_SUGGESTIONS = 100;
 
-/** Mends "Aspirin3OOmg" and quietens capitals. */
+/** Mends "lbuprofen2OOmg" and quietens capitals. */
 function tidyName(printed) {
   const name = printed
+    .replace(/(?<=[a-z])0(?=[a-z]{2})/g, 'o')
+    .replace(/(?<=[A-Z])0(?=[A-Z]{2})/g, 'O')
+    .replace(/^l(?=[bcdmnrst][a-z])/, 'I')
     .replace(/(?<=\d)o+(?=\d|m?[gl]\b)/gi, (letters) => '0'.repeat(letters.length))
     .replace(/\s+|(?<=\p{L}{3})(?=\d)/gu, ' ')
     .replace(/^[^\p{L}\d]+|[\s*:,.-]+$/gu, '');

@@ -69,6 +69,10 @@ describe('a label', () => {
     assert.equal(read('Milk|Use by 04/05/2027', 'en-US')[0].date, '2027-04-05');
   });
 
+  test('reads month names in the phone’s language', () => {
+    assert.equal(read('Miel|A consommer avant 3 aout 2028', 'fr-FR')[0].date, '2028-08-03');
+  });
+
   test('gives name, size and category', () => {
     assert.deepEqual(read('IBUPROFEN 200MG|16 tablets|EXP 05/2028'), [
       {
@@ -116,6 +120,22 @@ Clubcard saving -0.50|Coupon 0.30|CARRIER BAG 0.10|SUBT0TAL 5.80|VAT 20% 0.97|TO
 
   test('leaves out tax and payment when the total was cut off', () => {
     assert.deepEqual(rowsOf('Shop|Milk 1.45|Sales tax 8.25% 0.12|VISA DEBIT 1.57'), ['1 Milk']);
+  });
+
+  test('knows a total by its sum when it has another name', () => {
+    assert.deepEqual(rowsOf('Shop|Kaas 2.00|Melk 1.50|Totaal 3.50|Pinnen 3.50'), ['1 Kaas', '1 Melk']);
+  });
+
+  test('mends what the recognizer confuses', () => {
+    const receipt =
+      'HAND S0AP f1.15|lce cream E2.00|Offer -f0.75|Vitamin E 4.99|Aspirin3OOmg 1.00|2Melons 3.00';
+    assert.deepEqual(rowsOf(receipt), [
+      '1 Hand soap',
+      '1 Ice cream',
+      '1 Vitamin E',
+      '1 Aspirin 300mg',
+      '2 Melons',
+    ]);
   });
 
   test('reads counts and weights wherever the till puts them', () => {
