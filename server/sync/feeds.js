@@ -1,0 +1,34 @@
+/** A person's feed and a space's feed are counted in `head` of these tables. */
+export const PERSONAL_FEED = 'accounts';
+export const SPACE_FEED = 'spaces';
+
+/**
+ * Gives each row the next place in the feed that its `idColumn` names. The counter's row stays locked
+ * until commit, so feed order is commit order.
+ */
+export async function enterFeed(trx, feed, rows, idColumn, positionColumn = 'position') {
+  const rowsByFeed = new Map();
+  for (const row of rows) {
+    if (!rowsByFeed.has(row[idColumn])) rowsByFeed.set(row[idColumn], []);
+    rowsByFeed.get(row[idColumn]).push(row);
+  }
+  for (const id of [...rowsByFeed.keys()].sort()) {
+    const entering = rowsByFeed.get(id);
+    const counter = await trx
+      .updateTable(feed)
+      .set((eb) => ({ head: eb('head', '+', entering.length) }))
+      .where('id', '=', id)
+      .returning('head')
+      .executeTakeFirst();
+    // Activity can outlive its author or its space. Nobody reads that feed any more.
+    const before = counter ? counter.head - entering.length : 0;
+    entering.forEach((row, index) => {
+      row[positionColumn] = before + index + 1;
+    });
+  }
+}
+
+export async function enterActivityFeeds(trx, rows) {
+  await enterFeed(trx, PERSONAL_FEED, rows, 'userId', 'userPosition');
+  await enterFeed(trx, SPACE_FEED, rows, 'spaceId', 'spacePosition');
+}
