@@ -16,9 +16,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-// Metro bakes these settings into the code that it caches, so a changed one must miss the cache.
-config.cacheVersion = JSON.stringify(
-  Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')),
-);
+// Metro bakes this setting into the release code that it caches, so a changed one must miss the cache.
+config.cacheVersion = `server:${process.env.EXPO_PUBLIC_SERVER_URL ?? ''}`;
 
 module.exports = config;

@@ -45,6 +45,19 @@ export async function outputOf(args, options) {
   return printed.stdout;
 }
 
+/** Resolves to the match once a running process has printed `pattern`; rejects if it ends first. */
+export const untilPrinted = (child, pattern) =>
+  new Promise((resolve, reject) => {
+    let printed = '';
+    for (const stream of [child.stdout, child.stderr]) {
+      stream.on('data', (text) => {
+        printed += text;
+        if (pattern.test(printed)) resolve(printed.match(pattern));
+      });
+    }
+    child.on('close', () => reject(new Error(`The process ended after printing:\n${printed}`)));
+  });
+
 export function stopWith(message) {
   console.error(message);
   process.exit(1);

@@ -1,11 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../App.js';
-import { itemRecord } from '../../scripts/demo/account.js';
-import { fromLocalDate, shiftDays } from '../../src/domain/days.js';
+import { anItem } from '../../server/testing/records.js';
 import { device } from './device.js';
 import { createStandIn, HOME, PROFILE } from './standIn.js';
 
-export const inDays = (days) => shiftDays(fromLocalDate(new Date()), days);
+export { inDays } from '../inDays.js';
 
 export async function signIn() {
   fireEvent.press(await screen.findByRole('button', { name: 'Sign in with Google' }));
@@ -33,7 +32,7 @@ export async function renderApp({ signedIn = true, items = [], ...standInOptions
   for (const fields of items) {
     standIn.store({
       type: 'item',
-      record: itemRecord({ spaceId: HOME.id, createdBy: PROFILE.id, ...fields }),
+      record: anItem({ id: PROFILE.id, home: HOME }, fields),
     });
   }
   globalThis.fetch = standIn.fetch;

@@ -1,0 +1,4 @@
+import { serve } from './lib/serve.js';
+
+const { link } = await serve(process.env);
+console.log(`Expiry Tracker is running at ${link}`);
