@@ -6,7 +6,7 @@ import { isActive } from './status.js';
 const PROJECTED_MONTHS = 12;
 
 /**
- * Returns `(item) => [{ offset, day, dueOn, estimated }]`: the item's reminders from today on, with no hour yet.
+ * Returns `(item) => [{ item, offset, day, dueOn, estimated }]`: its reminders from today on, with no hour yet.
  * A renewal that is overdue on a reminder's day is reminded against its projected dates, as estimates.
  * Items share most dates, so each date sum is worked out once per reader.
  */
@@ -33,7 +33,7 @@ export function reminderDayReader(today) {
       for (const offset of offsets) {
         const day = daysBefore(offset)(dueOn);
         if (day >= today && (!estimated || day > item.date))
-          reminders.push({ offset, day, dueOn, estimated });
+          reminders.push({ item, offset, day, dueOn, estimated });
       }
     }
     return reminders;
@@ -47,7 +47,13 @@ function futureReminderReader({ now, timeZone, reminderHour }) {
   return (item) =>
     reminderDaysOf(item)
       .filter(({ estimated }) => !estimated || item.date < today)
-      .map((reminder) => ({ ...reminder, fireAt: fireTimeOn(reminder.day) }))
+      .map(({ offset, day, dueOn, estimated }) => ({
+        offset,
+        day,
+        dueOn,
+        estimated,
+        fireAt: fireTimeOn(day),
+      }))
       .filter(({ fireAt }) => fireAt > now);
 }
 
@@ -67,3 +73,9 @@ export function planReminders(items, when) {
 /** Whether a reminder on the item's own date could still fire. */
 export const canRemindOnTheDay = (date, { now, timeZone, reminderHour }) =>
   instantOn(date, reminderHour, timeZone) > now;
+
+/** A snooze as a reminder with no offset. It lapses once its item is closed or has a new date. */
+export const snoozedReminder = ({ day, dueOn, itemDate }, item) =>
+  item && isActive(item) && item.date === itemDate
+    ? { item, offset: null, day, dueOn, estimated: dueOn !== itemDate }
+    : null;
