@@ -24,7 +24,8 @@ export const foreignReply = (status, cause) =>
     cause,
   });
 
-function encode({ body, contentType, gzip }) {
+/** A body as it goes on the wire. Give the result to `request` as `encoded` to do this work ahead of time. */
+export function encodeBody({ body, contentType, gzip }) {
   if (body === undefined) return { headers: {} };
   if (body instanceof Uint8Array) {
     return { body, headers: { 'content-type': contentType ?? 'application/octet-stream' } };
@@ -33,7 +34,7 @@ function encode({ body, contentType, gzip }) {
   const headers = { 'content-type': 'application/json' };
   if (!gzip || text.length < GZIP_FROM) return { body: text, headers };
   return {
-    body: gzipSync(strToU8(text), { level: 1, mtime: 0 }),
+    body: gzipSync(strToU8(text), { mtime: 0 }),
     headers: { ...headers, 'content-encoding': 'gzip' },
   };
 }
@@ -74,10 +75,10 @@ export function createRequest({ baseUrl, getToken, fetch }) {
   }
 
   return async function request(path, { method = 'GET', timeoutMs = DEFAULT_TIMEOUT_MS, ...content } = {}) {
-    const { body, headers } = encode(content);
+    const encoded = content.encoded ?? encodeBody(content);
     const token = await getToken();
-    if (token) headers.authorization = `Bearer ${token}`;
-    const { status, text } = await exchange(path, { method, headers, body }, timeoutMs);
+    const headers = { ...encoded.headers, ...(token && { authorization: `Bearer ${token}` }) };
+    const { status, text } = await exchange(path, { method, headers, body: encoded.body }, timeoutMs);
     return decode(status, text);
   };
 }

@@ -81,8 +81,8 @@ for (const [name, answer] of [
 test('sync calls take no JSON that is not a sync reply', async (t) => {
   const changes = [{ id: 'a.1' }, { id: 'a.2' }];
   for (const body of [null, { status: 'ok' }, { serverTime: 1, results: [{ id: 'a.1', status: 200 }] }]) {
-    const { push, pull } = syncCalls((await serve(t, replying(200, body))).request);
-    await assert.rejects(push({ changes }), { code: 'foreign_reply', unreachable: true });
+    const { preparePush, pull } = syncCalls((await serve(t, replying(200, body))).request);
+    await assert.rejects(preparePush({ changes })(), { code: 'foreign_reply', unreachable: true });
     await assert.rejects(pull(), { code: 'foreign_reply', unreachable: true });
   }
 });

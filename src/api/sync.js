@@ -1,4 +1,4 @@
-import { DEFAULT_TIMEOUT_MS, foreignReply } from './request.js';
+import { DEFAULT_TIMEOUT_MS, encodeBody, foreignReply } from './request.js';
 
 // A full push gets about another minute, enough for a poor mobile line.
 const UPLOAD_MS_PER_CHANGE = 30;
@@ -9,14 +9,14 @@ function ours(reply, hasOurShape) {
 }
 
 export const syncCalls = (request) => ({
-  async push({ cursor, changes }) {
-    const reply = await request('/sync', {
-      method: 'POST',
-      body: { cursor, changes },
-      gzip: true,
-      timeoutMs: DEFAULT_TIMEOUT_MS + changes.length * UPLOAD_MS_PER_CHANGE,
-    });
-    return ours(reply, ({ results }) => changes.every(({ id }, index) => results?.[index]?.id === id));
+  /** Packs the changes now, and returns the function that sends them. */
+  preparePush({ cursor, changes }) {
+    const encoded = encodeBody({ body: { cursor, changes }, gzip: true });
+    const timeoutMs = DEFAULT_TIMEOUT_MS + changes.length * UPLOAD_MS_PER_CHANGE;
+    return async () => {
+      const reply = await request('/sync', { method: 'POST', encoded, timeoutMs });
+      return ours(reply, ({ results }) => changes.every(({ id }, index) => results?.[index]?.id === id));
+    };
   },
 
   async pull(since) {

@@ -2,7 +2,7 @@ import { LIMITS } from '../domain/limits.js';
 import { readJsonRows } from './jsonRows.js';
 import { keyOf, RECORD_TYPES } from './recordTypes.js';
 
-// Room for what a change carries besides its record, and for the cursor.
+// Room for what a change carries besides its record, and then for the cursor and one last record.
 const ENVELOPE_BYTES = 128;
 const PUSH_BUDGET = LIMITS.pushBytes - 64 * 1024;
 
@@ -21,26 +21,36 @@ export async function appendToQueue(sqlite, prefix, changes) {
   );
 }
 
-/** The oldest changes, as many as one push may carry, in the form that they travel in. */
-export function readOldestChanges(sqlite) {
+const seqOf = (change) => Number(change.id.slice(change.id.indexOf('.') + 1));
+
+/** The oldest changes, or those that follow `after`, as many as one push may carry and in its form. */
+export function readOldestChanges(sqlite, { after, limit = LIMITS.pushChanges } = {}) {
   return readJsonRows(
     sqlite,
     `SELECT seq, '{"id":"' || prefix || '.' || seq || '","type":"' || type
        || '","base":' || coalesce(base, 'null') || ',"record":' || body || '}' AS json
-     FROM queue WHERE seq <= (
-       SELECT max(seq) FROM (
-         SELECT seq, sum(octet_length(body) + ${ENVELOPE_BYTES}) OVER (ORDER BY seq) AS bytes
-         FROM queue ORDER BY seq LIMIT ${LIMITS.pushChanges}
-       ) WHERE bytes <= ${PUSH_BUDGET} OR seq = (SELECT min(seq) FROM queue)
+     FROM queue WHERE seq IN (
+       SELECT seq FROM (
+         SELECT seq, sum(octet_length(body) + ${ENVELOPE_BYTES}) OVER (ORDER BY seq) - octet_length(body) AS ahead
+         FROM queue WHERE seq > ? ORDER BY seq LIMIT ?
+       ) WHERE ahead <= ${PUSH_BUDGET}
      )`,
-    [],
+    [after ? seqOf(after) : 0, limit],
     { ordered: true },
   );
 }
 
+/** Makes these changes the server's versions of their records, without reading them out of SQLite again. */
+export const promoteChanges = (sqlite, changes) =>
+  sqlite.runAsync(
+    `INSERT INTO server_versions SELECT key, body FROM queue WHERE seq IN (SELECT value FROM json_each(?))
+     ON CONFLICT (key) DO UPDATE SET body = excluded.body`,
+    [JSON.stringify(changes.map(seqOf))],
+  );
+
 /** Removes this change and every older one. */
 export const removeThrough = (sqlite, change) =>
-  sqlite.runAsync('DELETE FROM queue WHERE seq <= ?', [Number(change.id.split('.')[1])]);
+  sqlite.runAsync('DELETE FROM queue WHERE seq <= ?', [seqOf(change)]);
 
 const BY_PERSON = Object.keys(RECORD_TYPES).filter((type) => RECORD_TYPES[type].byPerson);
 

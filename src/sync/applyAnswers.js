@@ -1,6 +1,6 @@
 import { removeActivity, saveActivity } from '../db/activity.js';
 import { showChange } from '../db/patch.js';
-import { removeThrough } from '../db/queue.js';
+import { promoteChanges, removeThrough } from '../db/queue.js';
 import { countByPerson, keyOf, RECORD_TYPES } from '../db/recordTypes.js';
 import { keepRefused } from '../db/refused.js';
 import { readHeld, saveServerVersions } from '../db/serverVersions.js';
@@ -20,35 +20,40 @@ async function settleActivity(draft, answers) {
   await removeActivity(draft, 'id IN (SELECT value FROM json_each(?))', [JSON.stringify(refusedIds)]);
 }
 
-async function settleVersions(draft, answers) {
-  const versions = new Map();
-  const lastAnswers = new Map();
-  const spaceIds = new Set(draft.state.heldSpaceIds);
+// A bare refusal leaves the server's version alone: only a pull, which moves the cursor too, may drop it.
+async function storeVersions(draft, answers) {
+  const newest = new Map();
   for (const answer of answers) {
-    const { change, result } = answer;
-    const key = keyOf(change.type, change.record);
-    lastAnswers.set(key, answer);
-    // A bare refusal leaves the server's version alone: only a pull, which moves the cursor too, may drop it.
-    const stored = result.record ?? (wasApplied(result) ? change.record : null);
-    if (!stored) continue;
-    versions.set(key, stored.purged ? null : stored);
-    if (change.type === 'item') spaceIds.add(stored.spaceId);
-    if (change.type === 'space') spaceIds.add(stored.id);
+    if (answer.result.record || wasApplied(answer.result)) newest.set(answer.key, answer);
+  }
+  const asSent = [];
+  const returned = new Map();
+  const spaceIds = new Set(draft.state.heldSpaceIds);
+  for (const { key, change, result } of newest.values()) {
+    if (result.record) returned.set(key, result.record.purged ? null : result.record);
+    else asSent.push(change);
+    if (change.type === 'item') spaceIds.add((result.record ?? change.record).spaceId);
+    if (change.type === 'space') spaceIds.add(change.record.id);
   }
   draft.state.heldSpaceIds = [...spaceIds];
+  if (asSent.length > 0) await promoteChanges(draft.sqlite, asSent);
+  await saveServerVersions(draft.sqlite, returned);
+}
 
-  const held = await readHeld(draft.sqlite, [...lastAnswers.keys()]);
-  await saveServerVersions(draft.sqlite, versions);
+/** Where a record's last change did not go in as sent and no later one waits, screens get the server's version. */
+async function showSurprises(draft, answers) {
+  const lastAnswers = [...new Map(answers.map((answer) => [answer.key, answer])).values()];
+  const surprises = lastAnswers.filter(({ result }) => result.record || !wasApplied(result));
+  if (surprises.length === 0) return;
+  const held = await readHeld(
+    draft.sqlite,
+    surprises.map(({ key }) => key),
+  );
 
   const refused = [];
-  for (const [key, { change, result }] of lastAnswers) {
+  for (const { key, change, result } of surprises) {
     if (held.get(key)?.queued) continue;
-    showChange(
-      draft.patch,
-      key,
-      change.record,
-      versions.has(key) ? versions.get(key) : held.get(key)?.record,
-    );
+    showChange(draft.patch, key, change.record, held.get(key)?.record);
     if (change.type === 'item' && !change.record.deleted && !wasApplied(result) && !lostConflict(result)) {
       refused.push({ id: change.id, code: codeOf(result), item: change.record });
     }
@@ -58,16 +63,19 @@ async function settleVersions(draft, answers) {
 
 /** Takes answered changes, the oldest in the queue, out of it. Returns what their author should be told. */
 export async function applyAnswers(draft, changes, results) {
+  const answers = changes.map((change, index) => ({
+    key: keyOf(change.type, change.record),
+    change,
+    result: results[index],
+  }));
+  const forActivity = answers.filter(({ change }) => change.type === 'activity');
+  const forVersions = answers.filter(({ change }) => change.type !== 'activity');
+
+  await settleActivity(draft, forActivity);
+  await storeVersions(draft, forVersions);
   await removeThrough(draft.sqlite, changes.at(-1));
   draft.state.unsent -= countByPerson(changes);
-
-  const answers = changes.map((change, index) => ({ change, result: results[index] }));
-  const isActivity = ({ change }) => change.type === 'activity';
-  await settleActivity(draft, answers.filter(isActivity));
-  await settleVersions(
-    draft,
-    answers.filter((answer) => !isActivity(answer)),
-  );
+  await showSurprises(draft, forVersions);
 
   return answers
     .filter(({ change, result }) => result.status !== 200 && RECORD_TYPES[change.type].byPerson)

@@ -17,19 +17,36 @@ async function timed(now, call) {
   return { reply, learnOffset };
 }
 
+// A long queue starts with a short push, so that the server has work while the next one is packed.
+const FIRST_PUSH = 500;
+
+const letRequestLeave = () => new Promise((resolve) => setTimeout(resolve, 0));
+
 /** Sends the queue, oldest first, until it is empty. */
 export async function pushQueue({ store, api, cursor, now, onNotice, onSent }) {
-  for (;;) {
-    const changes = await store.read(readOldestChanges);
-    if (changes.length === 0) return;
-    const since = await cursor.read();
-    const { reply, learnOffset } = await timed(now, () => api.push({ cursor: since, changes }));
+  async function pack(range) {
+    const changes = await store.read((sqlite) => readOldestChanges(sqlite, range));
+    if (changes.length === 0) return null;
+    return { changes, send: api.preparePush({ cursor: await cursor.read(), changes }) };
+  }
+
+  let batch = await pack({ limit: FIRST_PUSH });
+  while (batch) {
+    const { changes, send } = batch;
+    const answered = timed(now, send);
+    const packedAhead =
+      changes.length >= FIRST_PUSH ? letRequestLeave().then(() => pack({ after: changes.at(-1) })) : null;
+    await Promise.allSettled([answered, packedAhead]);
+
+    // The next push waits for this commit, because it tells the server that these ids may be forgotten.
+    const { reply, learnOffset } = await answered;
     const notices = await store.commit((draft) => {
       learnOffset(draft);
       return applyAnswers(draft, changes, reply.results);
     });
     for (const notice of notices) onNotice(notice);
     onSent(changes);
+    batch = (await packedAhead) ?? (await pack());
   }
 }
 
