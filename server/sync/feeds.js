@@ -1,3 +1,5 @@
+import { prepared } from '../db/prepared.js';
+
 /** A person's feed and a space's feed are counted in `head` of these tables. */
 export const PERSONAL_FEED = 'accounts';
 export const SPACE_FEED = 'spaces';
@@ -32,3 +34,25 @@ export async function enterActivityFeeds(trx, rows) {
   await enterFeed(trx, PERSONAL_FEED, rows, 'userId', 'userPosition');
   await enterFeed(trx, SPACE_FEED, rows, 'spaceId', 'spacePosition');
 }
+
+/** The rows of `table` in one kind of feed, which a pull returns in `list`. */
+export const feedSource = ({
+  list,
+  feed,
+  table,
+  idColumn,
+  positionColumn = 'position',
+  narrow = (query) => query,
+}) => ({
+  list,
+  feed,
+  rowsBetween: prepared((db, callerId, feedId, after, upTo, limit) =>
+    narrow(db.selectFrom(table), callerId)
+      .select([`${positionColumn} as position`, 'body'])
+      .where(idColumn, '=', feedId)
+      .where(positionColumn, '>', after)
+      .where(positionColumn, '<=', upTo)
+      .orderBy(positionColumn)
+      .limit(limit),
+  ),
+});
