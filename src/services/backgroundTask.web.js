@@ -1,0 +1,4 @@
+// A closed page does no work.
+export function defineBackgroundTask() {}
+
+export async function requestBackgroundRuns() {}
