@@ -1,6 +1,5 @@
 import { HttpError } from '../http/errors.js';
 import { canSee } from '../sync/spaces.js';
-import { canSee } from '../sync/spaces.js';
 import { randomToken } from '../tokens.js';
 
 export const MAX_WAITING_UPLOADS = 200;
