@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../App.js';
 import { anItem } from '../../server/testing/records.js';
@@ -5,6 +6,11 @@ import { device } from './device.js';
 import { createStandIn, HOME, PROFILE } from './standIn.js';
 
 export { inDays } from '../inDays.js';
+
+// Compiled up front: on a cold cache, a screen that loads lazily would outlast the wait for it.
+for (const file of readdirSync('src/screens', { recursive: true })) {
+  if (/Screen\.js$/.test(file)) require(`../../src/screens/${file}`);
+}
 
 export async function signIn() {
   fireEvent.press(await screen.findByRole('button', { name: 'Sign in with Google' }));

@@ -37,6 +37,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
 
+const FROM_THE_STACK_NAVIGATOR = 'InteractionManager has been deprecated';
+
 // A warning or an error fails the test. One that expects it spies on the console itself.
 const complaints = [];
 for (const level of ['warn', 'error']) console[level] = (...parts) => complaints.push(format(...parts));
@@ -47,6 +49,6 @@ beforeEach(() => {
 });
 
 afterEach(() => {
-  const seen = complaints.splice(0);
+  const seen = complaints.splice(0).filter((text) => !text.startsWith(FROM_THE_STACK_NAVIGATOR));
   if (seen.length > 0) throw new Error(`The console was not quiet:\n${seen.join('\n\n')}`);
 });
