@@ -14,7 +14,7 @@ export function showChange(patch, key, before, after) {
   const { list, hidden } = RECORD_TYPES[type];
   if (isSame(before ?? null, after ?? null)) return;
   if (!list) {
-    if (after) patch[type] = after;
+    patch[type] = after ?? null;
     return;
   }
   patch[list] ??= { put: [], drop: [] };

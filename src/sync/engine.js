@@ -30,6 +30,8 @@ export function createSyncEngine({ store, api, cursors, now, onNotice = ignore, 
 
     // Never the other way round: an answer that came after a pull could bring back what the pull removed.
     await pushQueue(link);
+    // With no cursor yet, the phone could not tell if a restore undid what it has just sent.
+    if (!store.state().ready) await store.commit(dropServerCopy);
     const { spaces, profile } = await pullPages(link);
     if (wasReadOnly) await store.setReadOnly(null);
     if (!hasPrivateSpace(spaces, profile.id) && (await ensurePrivateSpace(store))) await pushQueue(link);

@@ -9,6 +9,7 @@ const LISTS = new Map(
 /** What a person would see: built from the store's patches alone, as Redux builds it. */
 export function createScreen() {
   const shown = Object.fromEntries([...LISTS.keys()].map((list) => [list, new Map()]));
+  Object.assign(shown, { settings: null, progress: null });
   function onCommit({ activityChanged: _activityChanged, ...patch }) {
     for (const [field, value] of Object.entries(patch)) {
       if (!LISTS.has(field)) {

@@ -62,6 +62,15 @@ export async function syncWithoutReply(phone, { arrives }) {
   return sent;
 }
 
+/** Runs a sync that pushes and then loses the network. */
+export async function syncWithoutPull(phone) {
+  const { line } = phone;
+  phone.line = (request) =>
+    request.method === 'POST' ? line(request) : Promise.reject(new Error('Offline'));
+  await assert.rejects(phone.sync(), { unreachable: true });
+  phone.line = line;
+}
+
 /** Collects the text of every reply that this phone gets from now on. */
 export function tapReplies(phone) {
   const { line } = phone;

@@ -67,6 +67,17 @@ function checkWinners({ world, ledger, restored }, before, answered) {
   }
 }
 
+/** A phone's edits in a row are no conflict, so one that applied is never filed as overwritten by the next. */
+function checkNoFalseConflict(before, after, answered) {
+  const applied = answered
+    .filter(({ result }) => result.status === 200)
+    .map(({ change }) => change.record.notes);
+  for (const [id, { overwritten }] of after.activity) {
+    if (!overwritten || before.activity.has(id)) continue;
+    assert.ok(!applied.includes(overwritten.notes), 'a phone was in conflict with itself');
+  }
+}
+
 /** Hands a request to the server and checks what it did. */
 export async function deliverChecked(sim, userId, request) {
   const before = await sim.world.stored();
@@ -88,6 +99,7 @@ export async function deliverChecked(sim, userId, request) {
   if (fresh.length === 0) assert.deepEqual(after, before, 'a repeated push changed something');
   checkWrites(before, after, userId);
   checkWinners(sim, before, fresh);
+  if (!sim.restored) checkNoFalseConflict(before, after, fresh);
   for (const { change, result } of answered) {
     assert.equal(result.status, sim.statuses.get(change.id) ?? result.status, 'a repeat got another status');
     assert.notEqual(result.status, 400, `an honest ${change.type} was called invalid: ${result.code}`);
