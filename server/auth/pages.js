@@ -20,6 +20,7 @@ const page = (heading, content) => `<!doctype html>
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <title>${heading} – Expiry Tracker</title>
+    <link rel="icon" href="data:,">
     <style>${STYLES}</style>
   </head>
   <body>

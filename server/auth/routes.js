@@ -18,7 +18,7 @@ const deviceSchema = z.object({ id: deviceIdSchema, name: text(200) });
 
 async function browserPages(app) {
   // No form-action: browsers apply it to the redirect after the form too, which leads to the app's scheme.
-  await protectPages(app, { scriptSrc: ["'none'"] });
+  await protectPages(app, { scriptSrc: ["'none'"], imgSrc: ['data:'] });
   app.setErrorHandler((error, request, reply) => {
     if (!request.headers.accept?.includes('text/html')) return sendError(error, request, reply);
     const { statusCode, message } = refusalFor(error, request);

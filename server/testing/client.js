@@ -56,6 +56,6 @@ export async function signInAt(url, idToken, device = { id: randomUUID(), name: 
   const session = await bodyOf(callerAt(url)('POST', '/auth/google', { idToken, device }));
   const client = clientAt(url, session.token);
   const spaces = session.deviceLimitReached ? [] : (await bodyOf(client.call('GET', '/sync'))).spaces;
-  const home = spaces.find((space) => space.ownerId === session.profile.id);
+  const home = spaces.find((space) => space.ownerId === session.profile.id && space.name === 'Home');
   return { ...session, ...client, id: session.profile.id, device, home };
 }

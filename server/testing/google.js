@@ -7,7 +7,8 @@ import { randomToken } from '../tokens.js';
 const CLIENT = { id: 'test-client', secret: 'test-secret' };
 const HOUR_S = 3600;
 
-const SIGN_IN_PAGE = `<!doctype html><html lang="en"><title>Test provider</title><main><h1>Test provider</h1>
+const SIGN_IN_PAGE = `<!doctype html><html lang="en"><title>Test provider</title>
+  <link rel="icon" href="data:,"><main><h1>Test provider</h1>
   <form method="post">
     <label>Name <input name="name"></label>
     <label>E-mail address <input name="email"></label>
