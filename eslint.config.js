@@ -101,7 +101,7 @@ export default [
     languageOptions: { globals: { ...globals.jest, ...globals.commonjs } },
   },
   {
-    files: ['**/*.web.js', 'e2e/**', 'bench/**'],
+    files: ['**/*.web.js', 'public/**', 'e2e/**', 'bench/**'],
     languageOptions: { globals: globals.browser },
   },
   // Playwright's fixtures take a callback named `use` and must destructure their first argument.

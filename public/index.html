@@ -51,6 +51,6 @@
   </head>
   <body>
     <noscript>Expiry Tracker needs JavaScript.</noscript>
-    <div id="root"></div>
+    <main id="root"></main>
   </body>
 </html>

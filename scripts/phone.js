@@ -1,8 +1,8 @@
 // `npm run phone`: the server on the local network, and Metro with its QR code. Arguments go to Expo.
+import { serve } from '../server/serve.js';
 import { commandOf, startNode, succeeds } from './lib/project.js';
-import { serve } from './lib/serve.js';
 
-const server = await serve({ HOST: '0.0.0.0', ...process.env });
+const server = await serve({ HOST: '0.0.0.0', LOG_LEVEL: 'warn', ...process.env });
 const { port } = server.app.server.address();
 
 console.log(`The server is listening on port ${port}.`);

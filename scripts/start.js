@@ -1,4 +1,3 @@
-import { serve } from './lib/serve.js';
-
-const { link } = await serve(process.env);
-console.log(`Expiry Tracker is running at ${link}`);
+// The server for a person at a terminal, where a line for every request would bury its address.
+process.env.LOG_LEVEL ??= 'warn';
+await import('../server/index.js');

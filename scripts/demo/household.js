@@ -32,6 +32,8 @@ export const FLAT = [
     ['Strawberries', 3, 1, 400, 'g'],
     ['Firm tofu', 19, 4, 400, 'g'],
     ['Green pesto', 12, 16, 1, '', { notes: 'Opened. Top up with oil after use.' }],
+    ['Carrots', 14, 4, 1, 'kg'],
+    ['Parmesan', 68, 14, 200, 'g'],
     ['Dijon mustard', 210, 95],
     ['Mayonnaise', 64, 26],
   ]),
@@ -54,6 +56,9 @@ export const FLAT = [
     ['Dried yeast', 22, 300, 5, 'pcs', { priority: 'low' }],
     ['Rolled oats', 180, 25, 1, 'kg'],
     ['Peanut butter', 140, 35],
+    ['Honey', 720, 110, 340, 'g'],
+    ['Red lentils', 390, 60, 500, 'g'],
+    ['Tortillas', 8, 12, 6, 'pcs'],
     ['Coffee beans', 58, 10, 500, 'g'],
   ]),
   ...placed('Medicine', 'Bathroom', [
@@ -101,6 +106,8 @@ export const CABIN = [
     ['Instant coffee', 365, 200, 200, 'g'],
     ['Tinned peaches', 520, 200, 2, 'pcs'],
     ['Pancake mix', -20, 240],
+    ['Tea bags', 275, 200, 80, 'pcs'],
+    ['Marshmallows', 44, 120],
     ['Drinking water', 190, 120, 12, 'l'],
   ]),
   ...placed('Medicine', 'First-aid box', [
@@ -111,6 +118,7 @@ export const CABIN = [
   ...placed('Household', 'Shed', [
     ['Fire extinguisher service', 102, 263, 1, '', renewing('yearly', { priority: 'high' })],
     ['Chimney sweep', 240, 125, 1, '', renewing('yearly', A_MONTH_AHEAD)],
+    ['Torch batteries', 1400, 420, 8, 'pcs'],
     ['Gas hose', 880, 945],
   ]),
   ...placed('Documents', '', [['Fishing permit', 85, 280, 1, '', renewing('yearly')]]),

@@ -1,7 +1,7 @@
 // `npm run demo`: the app on a data folder of its own, with a household to look at.
+import { serve } from '../../server/serve.js';
 import { signInAt } from '../../server/testing/client.js';
 import { inProject } from '../lib/project.js';
-import { serve } from '../lib/serve.js';
 import { seedHousehold } from './seed.js';
 
 const OWNER = { name: 'Owner', email: 'owner@example.com' };
@@ -9,7 +9,7 @@ const OWNER = { name: 'Owner', email: 'owner@example.com' };
 // Only these settings are passed on, so the demo never touches a real database. It has its own port
 // because a browser keeps one signed-in copy for each address.
 const { PORT = '3001', HOST, WEB_DIR, DEMO_DIR = inProject('data-demo') } = process.env;
-const { app, url, link } = await serve({ PORT, HOST, WEB_DIR, DATA_DIR: DEMO_DIR });
+const { app, url, link } = await serve({ PORT, HOST, WEB_DIR, DATA_DIR: DEMO_DIR, LOG_LEVEL: 'warn' });
 
 if (!(await app.db.selectFrom('items').select('id').limit(1).executeTakeFirst())) {
   const owner = await signInAt(url, await app.identity.issueIdToken(OWNER));
@@ -20,4 +20,4 @@ if (!(await app.db.selectFrom('items').select('id').limit(1).executeTakeFirst())
 
 console.log(`The demo is running at ${link}`);
 console.log(`Sign in as "${OWNER.name}" with the address ${OWNER.email}.`);
-console.log(`To start over with fresh dates, delete ${DEMO_DIR} and sign out in the app.`);
+console.log(`For fresh dates: sign out in the app, stop the demo and delete ${DEMO_DIR}`);

@@ -34,6 +34,15 @@ function fingerprint() {
   return hash.digest('hex');
 }
 
+/** See public/sharedChunk.js. */
+async function deferSharedChunk(page) {
+  const html = await readFile(page, 'utf8');
+  await writeFile(
+    page,
+    html.replace(/src=("[^"]+\/__common-\w+\.js")/, 'src="/sharedChunk.js" data-chunk=$1'),
+  );
+}
+
 /** Writes the service worker, which keeps every file of this release so that the app opens offline. */
 export async function writeServiceWorker(folder) {
   const { warnings } = await generateSW({
@@ -80,6 +89,7 @@ export async function buildForWeb(folder) {
   try {
     await outputOf([commandOf('expo'), 'export', '--platform', 'web', '--output-dir', draft]);
     await rm(join(draft, 'metadata.json'), { force: true });
+    await deferSharedChunk(join(draft, 'index.html'));
     await writeServiceWorker(draft);
     await Promise.all(
       filesIn(draft)
