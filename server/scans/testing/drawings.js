@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { createRequire } from 'node:module';
 import sharp from 'sharp';
 import { LIMITS } from '../../../src/domain/limits.js';
@@ -5,6 +6,7 @@ import { LIMITS } from '../../../src/domain/limits.js';
 const BUNDLED_FONT = '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf';
 const MARGIN = 50;
 const LINE_SPACING = 1.5;
+const BYTE_SIGMA = 74;
 const TABLE_TOP = '#8d7b68';
 
 // Drawing one letter from the file registers Inter, so that a machine with no fonts draws words too.
@@ -28,6 +30,13 @@ function pageOf(rows, { width, paper, ink, font, size: usualSize, centred }) {
     <g fill="${ink}" font-family="${font}, Inter">${texts.join('')}</g></svg>`;
 }
 
+/** Sensor noise with this standard deviation. It comes from a hash, so a drawing is the same every time. */
+function grainOver({ width, height }, sigma) {
+  const bytes = createHash('shake128', { outputLength: width * height }).digest();
+  const input = bytes.map((byte) => 128 + ((byte - 128) * sigma) / BYTE_SIGMA);
+  return { input, raw: { width, height, channels: 1 }, blend: 'hard-light' };
+}
+
 /**
  * A JPEG of printed rows lying on a table, as a phone would upload it. A row is a string or
  * `{ text, right, size, centre }`. `tilt` is in degrees and `blur` is a Gaussian sigma in pixels.
@@ -42,11 +51,7 @@ export async function drawPage(rows, { tilt = 0, blur = 0, grain = 0, ...style }
     .resize(LIMITS.photoSide, LIMITS.photoSide, { fit: 'inside' })
     .toBuffer({ resolveWithObject: true });
   const photo = sharp(data).blur(blur || false);
-  if (grain) {
-    const noise = { type: 'gaussian', mean: 128, sigma: grain };
-    const create = { width: info.width, height: info.height, channels: 3, background: 'grey', noise };
-    photo.composite([{ input: { create }, blend: 'hard-light' }]);
-  }
+  if (grain) photo.composite([grainOver(info, grain)]);
   return photo.jpeg({ quality: 80 }).toBuffer();
 }
 
