@@ -15,7 +15,7 @@ import healthRoute from './http/health.js';
 import { loggingOptions, logRequest } from './http/logging.js';
 import { describeRoutes } from './http/openapi.js';
 import { limitRates } from './http/rateLimits.js';
-import webApp from './http/webApp.js';
+import webApp, { screensToIndex } from './http/webApp.js';
 import mediaRoutes from './media/routes.js';
 import scanRoutes from './scans/routes.js';
 import syncRoutes from './sync/routes.js';
@@ -41,6 +41,7 @@ export async function buildServer(config) {
     bodyLimit: 64 * 1024,
     requestTimeout: 120_000,
     return503OnClosing: false,
+    rewriteUrl: screensToIndex,
     frameworkErrors: sendError,
   });
   app.addHook('onClose', () => db.destroy());

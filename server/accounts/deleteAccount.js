@@ -23,6 +23,22 @@ async function detachPhotos(trx, accountId, ownSpaces) {
   await rewriteItems(trx, rows, (item) => ({ ...item, photoHandle: null, updatedAt: item.updatedAt + 1 }));
 }
 
+/** An entry goes once neither its author nor its space is left to read it. */
+async function removeUnreadActivity(trx, accountId, ownSpaces) {
+  const author = trx.selectFrom('accounts').select('id').whereRef('accounts.id', '=', 'activity.userId');
+  const space = trx.selectFrom('spaces').select('id').whereRef('spaces.id', '=', 'activity.spaceId');
+  await trx
+    .deleteFrom('activity')
+    .where('spaceId', 'in', ownSpaces)
+    .where(({ not, exists }) => not(exists(author.where('accounts.id', '!=', accountId))))
+    .execute();
+  await trx
+    .deleteFrom('activity')
+    .where('userId', '=', accountId)
+    .where(({ not, exists }) => not(exists(space)))
+    .execute();
+}
+
 /** Removes everything of a locked account except what it added to other people's spaces. */
 export async function deleteAccount(trx, account) {
   const { id } = account;
@@ -40,7 +56,7 @@ export async function deleteAccount(trx, account) {
   // Former members keep their own entries, which their streaks rest on, but no copies of the items.
   const inOwnSpaces = trx.selectFrom('activity').where('spaceId', 'in', ownSpaces).where('userId', '!=', id);
   await forgetOverwritten(trx, inOwnSpaces);
-  await trx.deleteFrom('activity').where('spaceId', 'in', ownSpaces).where('userId', '=', id).execute();
+  await removeUnreadActivity(trx, id, ownSpaces);
 
   await trx.deleteFrom('changes').where('accountId', '=', id).execute();
   await trx.deleteFrom('invites').where('email', '=', account.email).execute();

@@ -1,6 +1,5 @@
 import { admitIfRoom } from '../devices/devices.js';
 import { HttpError } from '../http/errors.js';
-import { isPageVisit } from '../http/webApp.js';
 import { digestOf } from '../tokens.js';
 import { findSession, transactAs } from './sessions.js';
 
@@ -33,14 +32,8 @@ export function guardRoutes(app) {
 
   app.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
-    if (request.is404 || request.routeOptions.config.access === 'public') return undefined;
-    // Some screens, such as /devices, share their address with a call.
-    if (isPageVisit(request)) {
-      reply.callNotFound();
-      return reply;
-    }
+    if (request.is404 || request.routeOptions.config.access === 'public') return;
     request.refusal = await identify(request);
-    return undefined;
   });
 
   // Refused only here: after the rate limit has counted the request, and before its body is read.

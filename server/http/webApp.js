@@ -1,5 +1,4 @@
-import { existsSync } from 'node:fs';
-import { join, relative } from 'node:path';
+import { relative } from 'node:path';
 import serveFiles from '@fastify/static';
 import { HttpError } from './errors.js';
 import { protectPages } from './pageHeaders.js';
@@ -7,11 +6,15 @@ import { protectPages } from './pageHeaders.js';
 const HASHED_FILE = /^(_expo|assets)[/\\]/;
 const OWN_OR_MADE_HERE = ["'self'", 'blob:', 'data:'];
 
-/** A person opening an address in a browser, as opposed to the app calling the API. */
-export const isPageVisit = ({ method, headers }) =>
-  method === 'GET' && !headers.authorization && Boolean(headers.accept?.includes('text/html'));
+const NOT_A_SCREEN = /^\/auth\/|^\/health$|\.\w+$/;
 
-/** Serves the browser build. Its screens have addresses of their own, which all load index.html. */
+/** A browser that opens a screen's address gets the app, also where a call has that address, like /devices. */
+export function screensToIndex({ method, url, headers }) {
+  const isPageVisit = method === 'GET' && !headers.authorization && headers.accept?.includes('text/html');
+  return isPageVisit && !NOT_A_SCREEN.test(url.split('?')[0]) ? '/' : url;
+}
+
+/** Serves the browser build, whose files are compressed ahead. */
 export default async function webApp(app) {
   const { webDir } = app.config;
 
@@ -36,15 +39,13 @@ export default async function webApp(app) {
 
   app.get(
     '/*',
-    { config: { access: 'public', rateLimit: false, quiet: true }, schema: { hide: true } },
+    { config: { access: 'public', rateLimit: false, quiet: true }, compress: false, schema: { hide: true } },
     (request, reply) => reply.sendFile(request.params['*'] || 'index.html'),
   );
 
-  app.setNotFoundHandler((request, reply) => {
-    if (!isPageVisit(request)) throw new HttpError(404, 'not_found', 'There is nothing at this address.');
-    if (!existsSync(join(webDir, 'index.html'))) {
-      throw new HttpError(404, 'not_built', 'The browser version is not built. Run `npm start` to build it.');
-    }
-    return reply.sendFile('index.html');
+  app.setNotFoundHandler(async ({ method, url }) => {
+    throw method === 'GET' && url === '/'
+      ? new HttpError(404, 'not_built', 'The browser version is not built. Run `npm run build`.')
+      : new HttpError(404, 'not_found', 'There is nothing at this address.');
   });
 }

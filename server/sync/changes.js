@@ -67,6 +67,8 @@ export async function openChangeLog({ trx, account, deviceKey, now }, changes) {
     },
 
     async save() {
+      // Only a new id shows that the device is done with those it left out: mere repeats may be a late request.
+      if (rows.length === 0) return;
       await insertRows(trx, 'changes', rows);
       // The purge keeps an id for as long as it is still being sent.
       for (const ids of chunksOf(repeats.map((repeat) => repeat.id))) {
