@@ -62,6 +62,8 @@ export async function buildServer(config) {
     encodings: ['br', 'gzip'],
     requestEncodings: ['gzip', 'identity'],
     threshold: 512,
+    // A page is compressed in milliseconds, which is less than a stream costs.
+    syncThreshold: Infinity,
     zlibOptions: { level: 3 },
   });
   await describeRoutes(app);

@@ -1,17 +1,32 @@
+const SLOT_MARK = '\0';
+const CACHED_SHAPES = 32;
+
+function planOf(build, db, args) {
+  let slots = 0;
+  const slot = () => SLOT_MARK + slots++;
+  const compiled = build(db, ...args.map((arg) => (Array.isArray(arg) ? arg.map(slot) : slot()))).compile();
+  const slotOf = (parameter) => (String(parameter).startsWith(SLOT_MARK) ? Number(parameter.slice(1)) : null);
+  return { compiled, slots: compiled.parameters.map(slotOf) };
+}
+
 /**
- * For the queries of every sync, where building the SQL costs more than running it.
- * `build(db, ...values)` must give the same SQL for any values, and pass each of them on unchanged.
+ * For the queries of every sync, where building the SQL costs more than running it. `build(db, ...args)` gets
+ * stand-ins for the arguments, each a value or a list of values, and must pass them on unchanged.
  */
 export function prepared(build) {
-  const slots = Array.from({ length: build.length - 1 }, (_, index) => `\0slot ${index}`);
-  const compiledFor = new Map();
+  const plans = new Map();
 
-  return async (db, ...values) => {
-    const dialect = db.getExecutor().adapter.constructor;
-    if (!compiledFor.has(dialect)) compiledFor.set(dialect, build(db, ...slots).compile());
-    const compiled = compiledFor.get(dialect);
-    const parameters = compiled.parameters.map((value) =>
-      slots.includes(value) ? values[slots.indexOf(value)] : value,
+  return async (db, ...args) => {
+    const lengths = args.map((arg) => (Array.isArray(arg) ? arg.length : ''));
+    const shape = `${db.getExecutor().adapter.constructor.name} ${lengths}`;
+    if (!plans.has(shape)) {
+      if (plans.size === CACHED_SHAPES) plans.clear();
+      plans.set(shape, planOf(build, db, args));
+    }
+    const { compiled, slots } = plans.get(shape);
+    const values = [].concat(...args);
+    const parameters = slots.map((slot, index) =>
+      slot === null ? compiled.parameters[index] : values[slot],
     );
     return (await db.executeQuery({ ...compiled, parameters })).rows;
   };

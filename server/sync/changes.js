@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { RECORD_SCHEMAS } from '../../src/domain/records.js';
-import { chunksOf, insertRows, selectAmong } from '../db/bulk.js';
+import { insertRows, preparedAmong } from '../db/bulk.js';
 import { digestOf } from '../tokens.js';
 
 const PLAIN_ID = /^[ -~]{0,100}$/;
@@ -47,11 +47,22 @@ export function readChange(raw) {
   };
 }
 
+const findOutcomes = preparedAmong((db, ids, accountId) =>
+  db
+    .selectFrom('changes')
+    .select(['id', 'status', 'code'])
+    .where('accountId', '=', accountId)
+    .where('id', 'in', ids),
+);
+
+const markPushed = preparedAmong((db, ids, accountId, pushedAt) =>
+  db.updateTable('changes').set({ pushedAt }).where('accountId', '=', accountId).where('id', 'in', ids),
+);
+
 /** The outcome of every change id that the account has used, so that a repeat is answered and not applied. */
 export async function openChangeLog({ trx, account, deviceKey, now }, changes) {
   const keys = changes.map((change) => change.key).filter((key) => key !== null);
-  const own = trx.selectFrom('changes').select(['id', 'status', 'code']).where('accountId', '=', account.id);
-  const repeats = await selectAmong(own, 'id', keys);
+  const repeats = await findOutcomes(trx, keys, account.id);
   const outcomes = new Map(repeats.map(({ id, status, code }) => [id, { status, code: code ?? undefined }]));
   const rows = [];
 
@@ -71,14 +82,12 @@ export async function openChangeLog({ trx, account, deviceKey, now }, changes) {
       if (rows.length === 0) return;
       await insertRows(trx, 'changes', rows);
       // The purge keeps an id for as long as it is still being sent.
-      for (const ids of chunksOf(repeats.map((repeat) => repeat.id))) {
-        await trx
-          .updateTable('changes')
-          .set({ pushedAt: now })
-          .where('accountId', '=', account.id)
-          .where('id', 'in', ids)
-          .execute();
-      }
+      await markPushed(
+        trx,
+        repeats.map((repeat) => repeat.id),
+        account.id,
+        now,
+      );
     },
   };
 }

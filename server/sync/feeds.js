@@ -4,6 +4,17 @@ import { prepared } from '../db/prepared.js';
 export const PERSONAL_FEED = 'accounts';
 export const SPACE_FEED = 'spaces';
 
+const advance = (feed) =>
+  prepared((db, id, count) =>
+    db
+      .updateTable(feed)
+      .set((eb) => ({ head: eb('head', '+', count) }))
+      .where('id', '=', id)
+      .returning('head'),
+  );
+
+const ADVANCE = { [PERSONAL_FEED]: advance(PERSONAL_FEED), [SPACE_FEED]: advance(SPACE_FEED) };
+
 /**
  * Gives each row the next place in the feed that its `idColumn` names. The counter's row stays locked
  * until commit, so feed order is commit order.
@@ -16,12 +27,7 @@ export async function enterFeed(trx, feed, rows, idColumn, positionColumn = 'pos
   }
   for (const id of [...rowsByFeed.keys()].sort()) {
     const entering = rowsByFeed.get(id);
-    const counter = await trx
-      .updateTable(feed)
-      .set((eb) => ({ head: eb('head', '+', entering.length) }))
-      .where('id', '=', id)
-      .returning('head')
-      .executeTakeFirst();
+    const [counter] = await ADVANCE[feed](trx, id, entering.length);
     // Activity can outlive its author or its space. Nobody reads that feed any more.
     const before = counter ? counter.head - entering.length : 0;
     entering.forEach((row, index) => {

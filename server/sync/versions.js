@@ -1,13 +1,13 @@
-import { insertRows, selectAmong, upsertRows } from '../db/bulk.js';
+import { insertRows } from '../db/bulk.js';
 
 /** The stored versions that one push works on, by id: read in bulk, changed in memory, written in bulk. */
 export class Versions {
   #stored = new Map();
   #changed = new Map();
 
-  /** `query` selects the rows, and `versionOf` turns one into `{ record, … }`. */
-  constructor(query, versionOf = (row) => ({ ...row, record: JSON.parse(row.body) })) {
-    this.query = query;
+  /** `findRows(ids)` reads the rows, and `versionOf` turns one into `{ record, … }`. */
+  constructor(findRows, versionOf = (row) => ({ ...row, record: JSON.parse(row.body) })) {
+    this.findRows = findRows;
     this.versionOf = versionOf;
   }
 
@@ -18,7 +18,7 @@ export class Versions {
   async load(ids) {
     const unread = ids.filter((id) => !this.#stored.has(id));
     for (const id of unread) this.#stored.set(id, undefined);
-    this.add(await selectAmong(this.query, 'id', unread));
+    this.add(await this.findRows(unread));
   }
 
   get(id) {
@@ -37,11 +37,11 @@ export class Versions {
   async write(trx, table, rows, keyColumns = ['id']) {
     const isNew = (row) => this.#stored.get(row.id) === undefined;
     await insertRows(trx, table, rows.filter(isNew));
-    await upsertRows(
+    await insertRows(
       trx,
       table,
-      keyColumns,
       rows.filter((row) => !isNew(row)),
+      keyColumns,
     );
   }
 }

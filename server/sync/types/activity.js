@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { rowsById } from '../../db/bulk.js';
 import { APPLIED, FORBIDDEN } from '../conflicts.js';
 import { enterActivityFeeds, feedSource, PERSONAL_FEED, SPACE_FEED } from '../feeds.js';
 import { Versions } from '../versions.js';
+
+const findActivity = rowsById('activity', ['id', 'body']);
 
 const rowOf = ({ record, photoHandle = null }) => ({
   id: record.id,
@@ -17,7 +20,7 @@ const rowOf = ({ record, photoHandle = null }) => ({
 class ActivityStore {
   constructor(push) {
     this.push = push;
-    this.versions = new Versions(push.trx.selectFrom('activity').select(['id', 'body']));
+    this.versions = new Versions((ids) => findActivity(push.trx, ids));
   }
 
   async load(records) {

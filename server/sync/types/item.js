@@ -1,11 +1,28 @@
 import { LIMITS } from '../../../src/domain/limits.js';
 import { featuresOf } from '../../../src/domain/tiers.js';
-import { chunksOf, selectAmong, upsertRows } from '../../db/bulk.js';
+import { insertRows, preparedAmong, rowsById } from '../../db/bulk.js';
 import { APPLIED, GATED, LOST, overLimit, settle } from '../conflicts.js';
 import { enterFeed, feedSource, SPACE_FEED } from '../feeds.js';
 import { Versions } from '../versions.js';
 
 const PURGED = { status: 410, code: 'purged' };
+
+const findItems = rowsById('items', ['id', 'authorId', 'writtenBy', 'purgeFrom', 'body']);
+
+const findPhotos = preparedAmong((db, handles) =>
+  db.selectFrom('photos').select(['handle', 'uploaderId']).where('handle', 'in', handles),
+);
+
+const findPhotoUses = preparedAmong((db, handles) => {
+  const usesIn = (table) =>
+    db.selectFrom(table).select(['photoHandle', 'spaceId']).where('photoHandle', 'in', handles);
+  return usesIn('items').union(usesIn('activity'));
+});
+
+const clearRemovalsOnArrival = preparedAmong((db, ids) => {
+  const arrivals = db.selectFrom('items').select(['spaceId', 'id']).where('id', 'in', ids);
+  return db.deleteFrom('removals').where((eb) => eb(eb.refTuple('spaceId', 'itemId'), 'in', arrivals));
+});
 
 const liveIn = (item) => (item && !item.deleted ? item.spaceId : null);
 
@@ -26,9 +43,7 @@ class ItemStore {
 
   constructor(push) {
     this.push = push;
-    this.versions = new Versions(
-      push.trx.selectFrom('items').select(['id', 'authorId', 'writtenBy', 'purgeFrom', 'body']),
-    );
+    this.versions = new Versions((ids) => findItems(push.trx, ids));
   }
 
   get #spaces() {
@@ -38,25 +53,21 @@ class ItemStore {
   async load(records) {
     await this.versions.load(records.map((record) => record.id));
     const handles = records.map((record) => record.photoHandle).filter(Boolean);
-    this.usablePhotos = new Set(handles.length > 0 ? await this.#usableAmong(handles) : []);
+    this.usablePhotos = new Set(await this.#usableAmong(handles));
   }
 
   /** Naming a photo gives access to it, so it must be the caller's upload or one that they can see already. */
   async #usableAmong(handles) {
     const { trx, account } = this.push;
-    const photos = await selectAmong(
-      trx.selectFrom('photos').select(['handle', 'uploaderId']),
-      'handle',
-      handles,
+    const photos = await findPhotos(trx, handles);
+    const uses = await findPhotoUses(
+      trx,
+      photos.map((photo) => photo.handle),
     );
-    const usable = photos.filter((photo) => photo.uploaderId === account.id).map((photo) => photo.handle);
-    const stored = photos.map((photo) => photo.handle);
-    for (const table of ['items', 'activity']) {
-      const query = trx.selectFrom(table).select(['photoHandle', 'spaceId']).distinct();
-      const uses = await selectAmong(query, 'photoHandle', stored);
-      usable.push(...uses.filter((use) => this.#spaces.isVisible(use.spaceId)).map((use) => use.photoHandle));
-    }
-    return usable;
+    return [
+      ...photos.filter((photo) => photo.uploaderId === account.id).map((photo) => photo.handle),
+      ...uses.filter((use) => this.#spaces.isVisible(use.spaceId)).map((use) => use.photoHandle),
+    ];
   }
 
   readable({ id }) {
@@ -112,14 +123,8 @@ class ItemStore {
     );
     await enterFeed(trx, SPACE_FEED, [...rows, ...removals], 'spaceId');
     await this.versions.write(trx, 'items', rows);
-    await upsertRows(trx, 'removals', ['spaceId', 'itemId'], removals);
-    for (const ids of chunksOf([...this.#spacesLeft.keys()])) {
-      const arrivals = trx.selectFrom('items').select(['spaceId', 'id']).where('id', 'in', ids);
-      await trx
-        .deleteFrom('removals')
-        .where((eb) => eb(eb.refTuple('spaceId', 'itemId'), 'in', arrivals))
-        .execute();
-    }
+    await insertRows(trx, 'removals', removals, ['spaceId', 'itemId']);
+    await clearRemovalsOnArrival(trx, this.#spacesLeft.keys());
   }
 }
 

@@ -1,9 +1,18 @@
 import { LIMITS } from '../../../src/domain/limits.js';
+import { preparedAmong } from '../../db/bulk.js';
 import { APPLIED, FORBIDDEN, LOST, overLimit, settle } from '../conflicts.js';
 import { enterFeed, feedSource, PERSONAL_FEED } from '../feeds.js';
 import { Versions } from '../versions.js';
 
 const TABLE = 'personalRecords';
+
+const findRecords = preparedAmong((db, ids, type) =>
+  db
+    .selectFrom(TABLE)
+    .select(['id', 'ownerId', 'writtenBy', 'body'])
+    .where('type', '=', type)
+    .where('id', 'in', ids),
+);
 
 const isLive = (record) => Number(record !== undefined && !record.deleted);
 
@@ -11,8 +20,7 @@ class PersonalStore {
   constructor(push, kind) {
     this.push = push;
     this.kind = kind;
-    this.rows = push.trx.selectFrom(TABLE).where('type', '=', kind.type);
-    this.versions = new Versions(this.rows.select(['id', 'ownerId', 'writtenBy', 'body']));
+    this.versions = new Versions((ids) => findRecords(push.trx, ids, kind.type));
   }
 
   #idOf(record) {
@@ -22,9 +30,10 @@ class PersonalStore {
   async load(records) {
     await this.versions.load(records.map((record) => this.#idOf(record)));
     if (!this.kind.limit || records.length === 0) return;
-    const { count } = await this.rows
+    const { count } = await this.push.trx
+      .selectFrom(TABLE)
       .select((eb) => eb.fn.countAll().as('count'))
-      .where((eb) => eb.and({ ownerId: this.push.account.id, deleted: 0 }))
+      .where((eb) => eb.and({ type: this.kind.type, ownerId: this.push.account.id, deleted: 0 }))
       .executeTakeFirstOrThrow();
     this.liveCount = count;
   }

@@ -1,6 +1,6 @@
 import { LIMITS } from '../../../src/domain/limits.js';
 import { canWriteIn, TIERS } from '../../../src/domain/tiers.js';
-import { selectAmong } from '../../db/bulk.js';
+import { preparedAmong, rowsById } from '../../db/bulk.js';
 import { APPLIED, FORBIDDEN, GATED, LOST, overLimit, settle, stampedAfter } from '../conflicts.js';
 import { canSee, householdSpaces, spaceRecordOf } from '../spaces.js';
 import { Versions } from '../versions.js';
@@ -8,6 +8,9 @@ import { Versions } from '../versions.js';
 const DELETED = { status: 403, code: 'space_deleted' };
 const NOT_EMPTY = { status: 403, code: 'not_empty' };
 const READ_ONLY = { status: 403, code: 'read_only' };
+
+const findSpaces = preparedAmong((db, ids) => db.selectFrom('spaces').selectAll().where('id', 'in', ids));
+const findFamilies = rowsById('families', ['id', 'ownerId']);
 
 const versionOf = (row) => ({
   record: spaceRecordOf(row),
@@ -32,7 +35,7 @@ function settleSpace(record, base, stored, push) {
 class SpaceStore {
   constructor(push) {
     this.push = push;
-    this.versions = new Versions(push.trx.selectFrom('spaces').selectAll(), versionOf);
+    this.versions = new Versions((ids) => findSpaces(push.trx, ids), versionOf);
   }
 
   async load(records) {
@@ -45,7 +48,7 @@ class SpaceStore {
 
     await this.versions.load(records.map((record) => record.id));
     const named = records.map((record) => record.familyId).filter((id) => typeof id === 'string');
-    const families = await selectAmong(trx.selectFrom('families').select(['id', 'ownerId']), 'id', named);
+    const families = await findFamilies(trx, named);
     this.familyOwners = new Map(families.map((family) => [family.id, family.ownerId]));
   }
 
