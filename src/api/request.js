@@ -3,8 +3,8 @@ import { gzipSync, strToU8 } from 'fflate';
 export const DEFAULT_TIMEOUT_MS = 15_000;
 // Once the server has begun to answer, a slow line gets longer to finish.
 const BODY_PATIENCE = 4;
-// Below this, gzip's own header outweighs what it saves.
-const GZIP_FROM = 256;
+// A shorter body fits in one packet, so compressing it would only cost time.
+const GZIP_FROM = 1200;
 
 /** `unreachable` means that our server gave no verdict, so the call is worth repeating later. */
 export class ApiError extends Error {

@@ -42,7 +42,7 @@ test('bytes go raw, and a long JSON body can go compressed', async (t) => {
   await request('/x', { method: 'POST', body: new Uint8Array([1, 2]), contentType: 'image/jpeg' });
   assert.deepEqual([[...seen[0].body], seen[0].headers['content-type']], [[1, 2], 'image/jpeg']);
 
-  const body = { notes: '🥛'.repeat(500) };
+  const body = { notes: '🥛'.repeat(1000) };
   await request('/x', { method: 'POST', body, gzip: true });
   assert.equal(seen[1].headers['content-encoding'], 'gzip');
   assert.deepEqual(JSON.parse(gunzipSync(seen[1].body)), body);

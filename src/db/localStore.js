@@ -34,6 +34,8 @@ export async function openLocalStore({ sqlite, newId, now, onCommit }) {
     ...NOTHING_PULLED,
     readOnly: null,
     serverOffset: 0,
+    // How many of the oldest queue entries the server has taken as sent, in a push that is not yet filed.
+    acceptedCount: 0,
     ...JSON.parse(saved.body),
     unsent: saved.unsent,
   };

@@ -136,6 +136,19 @@ test('a kill between any two steps of a sync loses nothing and doubles nothing',
   assert.deepEqual(a.notices, []);
 });
 
+test('a phone killed in a long push does not send again what the server has answered', async () => {
+  const { world, a } = await onePhone();
+  const fields = { spaceId: a.privateSpace.id, createdBy: a.userId };
+  await a.save('item', ...Array.from({ length: 300 }, () => anItem(fields)));
+  const replies = tapReplies(a);
+  a.power.cutWhen((step) => step === 'before fetch' && replies.length === 1);
+  await assert.rejects(a.sync());
+  await a.launch();
+  await a.sync();
+  const answered = replies.flatMap((text) => JSON.parse(text).results ?? []);
+  assert.deepEqual([answered.length, a.shown.unsent, (await world.stored()).items.size], [600, 0, 301]);
+});
+
 test('a phone that is taken over turns read-only, and sends its changes at its next sign-in', async () => {
   const { world, a, id } = await onePhone();
   await a.editItem(id, { name: 'Oat milk' });

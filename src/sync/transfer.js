@@ -22,6 +22,24 @@ const FIRST_PUSH = 500;
 
 const letRequestLeave = () => new Promise((resolve) => setTimeout(resolve, 0));
 
+const AS_SENT = { status: 200 };
+const wentInAsSent = ({ status, record }) => status === 200 && !record;
+
+/** Finishes with the oldest changes, if so far it was only noted that the server took them as sent. */
+async function fileAccepted(store) {
+  const limit = store.state().acceptedCount;
+  if (!limit) return;
+  await store.commit(async (draft) => {
+    const changes = await readOldestChanges(draft.sqlite, { limit });
+    await applyAnswers(
+      draft,
+      changes,
+      changes.map(() => AS_SENT),
+    );
+    draft.state.acceptedCount = 0;
+  });
+}
+
 /** Sends the queue, oldest first, until it is empty. */
 export async function pushQueue({ store, api, cursor, now, onNotice, onSent }) {
   async function pack(range) {
@@ -30,23 +48,34 @@ export async function pushQueue({ store, api, cursor, now, onNotice, onSent }) {
     return { changes, send: api.preparePush({ cursor: await cursor.read(), changes }) };
   }
 
+  // With a long queue, the phone files the last push and packs the next while the server works on this one.
+  async function workAhead(changes) {
+    if (changes.length < FIRST_PUSH && !store.state().acceptedCount) return null;
+    await letRequestLeave();
+    await fileAccepted(store);
+    return pack({ after: changes.at(-1) });
+  }
+
+  await fileAccepted(store);
   let batch = await pack({ limit: FIRST_PUSH });
   while (batch) {
     const { changes, send } = batch;
     const answered = timed(now, send);
-    const packedAhead =
-      changes.length >= FIRST_PUSH ? letRequestLeave().then(() => pack({ after: changes.at(-1) })) : null;
-    await Promise.allSettled([answered, packedAhead]);
-
-    // The next push waits for this commit, because it tells the server that these ids may be forgotten.
+    const packed = workAhead(changes);
+    await Promise.allSettled([answered, packed]);
+    const next = await packed;
     const { reply, learnOffset } = await answered;
+
+    // The next push lets the server forget these ids, so their answers must be on disk before it leaves.
     const notices = await store.commit((draft) => {
       learnOffset(draft);
-      return applyAnswers(draft, changes, reply.results);
+      if (!next || !reply.results.every(wentInAsSent)) return applyAnswers(draft, changes, reply.results);
+      draft.state.acceptedCount = changes.length;
+      return [];
     });
     for (const notice of notices) onNotice(notice);
     onSent(changes);
-    batch = (await packedAhead) ?? (await pack());
+    batch = next ?? (await pack());
   }
 }
 
