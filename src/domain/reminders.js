@@ -79,3 +79,23 @@ export const snoozedReminder = ({ day, dueOn, itemDate }, item) =>
   item && isActive(item) && item.date === itemDate
     ? { item, offset: null, day, dueOn, estimated: dueOn !== itemDate }
     : null;
+
+/**
+ * `remindersOf`, corrected by the planner's summary: it knows the item's snooze, and which of today's reminders
+ * travel or a changed hour has moved. A snooze has no offset.
+ */
+export function comingReminders(item, when, { permission, plannedOn, next, stillToday, snoozes }) {
+  const snooze = snoozes.find(({ itemId }) => itemId === item.id);
+  const snoozed = snooze && snoozedReminder(snooze, item);
+  const reminders = remindersOf(item, when);
+  if (snoozed)
+    reminders.push({ ...snoozed, fireAt: instantOn(snooze.day, when.reminderHour, when.timeZone) });
+
+  const knowsToday = permission === 'granted' && plannedOn === dayIn(when.now, when.timeZone);
+  const todays = stillToday
+    .filter(({ itemId }) => knowsToday && itemId === item.id)
+    .map((reminder) => ({ ...reminder, day: plannedOn, fireAt: next.fireAt }));
+  return [...todays, ...reminders.filter(({ day }) => !knowsToday || day !== plannedOn)]
+    .filter(({ fireAt }) => fireAt > when.now)
+    .sort(soonestFirst);
+}

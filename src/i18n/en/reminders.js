@@ -20,4 +20,7 @@ export default {
   },
   action: { used: 'Used', renew: 'Renew', snooze: 'Remind me tomorrow' },
   event: { expiry: '{{name}} expires', renewal: '{{name}} renews' },
+  test: { title: 'Reminders are working', body: 'This is how they will look.' },
+  snoozed: 'You will be reminded tomorrow',
+  answerFailed: 'That reminder could not be acted on. Open the item and try again.',
 };

@@ -57,12 +57,12 @@ export function createPlanner({ push, tables, readClock, readInputs, wording }) 
   async function replanNow() {
     const permission = await push.permission();
     const pending = new Map((await push.pending()).map((request) => [request.id, request]));
+    if (stopped) return null;
     // Read after the list, so that one which rings in between is not taken for lost.
     const clock = readClock();
     const isDue = ({ fireAt }) => fireAt <= clock.now + LEAD_MS;
 
-    const { notifications: days, more } =
-      permission === 'granted' && !stopped ? plan(clock, pending) : NO_PLAN;
+    const { notifications: days, more } = permission === 'granted' ? plan(clock, pending) : NO_PLAN;
     const notifications = days
       .map((day, index) => worded(day, more && index === days.length - 1))
       // One that is overdue cannot be reworded where it stands, so it moves to a moment from now.
@@ -152,7 +152,7 @@ export function createPlanner({ push, tables, readClock, readInputs, wording }) 
     /** True for the first button pressed on a notification, and never again. */
     claimAnswer: tables.claimAnswer,
 
-    /** Arms nothing from now on. Resolves once a replan that is under way has finished. */
+    /** Touches nothing from now on. Resolves once a replan that is under way has finished. */
     stop() {
       stopped = true;
       return mutex.runExclusive(() => stopped);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { createReminderPhone, datedItem, renewingItem } from '../../../testing/reminderPhone.js';
 import { shiftDays } from '../../domain/days.js';
+import { comingReminders } from '../../domain/reminders.js';
 import { renewalChanges } from '../../domain/renewal.js';
 
 const minuteOf = (instant) => `${new Date(instant).toISOString().slice(0, 16)}Z`;
@@ -143,8 +144,8 @@ for (const os of ['ios', 'android']) {
       const device = await launched('2027-06-08T12:00Z', items, { timeZone: 'America/Los_Angeles' });
       await device.waitUntil('2027-06-09T14:00Z');
       device.timeZone = 'America/New_York';
-      await device.replan();
-      assert.deepEqual(armedTimes(device), ['2027-06-09T16:00Z']);
+      const [listed] = comingReminders(items[0], device, await device.replan());
+      assert.deepEqual([...armedTimes(device), minuteOf(listed.fireAt)], Array(2).fill('2027-06-09T16:00Z'));
 
       await device.waitUntil('2027-06-09T15:30Z');
       device.timeZone = 'Asia/Tokyo';
