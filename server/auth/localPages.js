@@ -15,7 +15,7 @@ function problemsOf(name, email, hasAccess) {
   return {
     ...(!name.success && { name: `Enter your name, in up to ${NAME_LENGTH} characters.` }),
     ...(!email.success && { email: 'Enter an e-mail address, such as name@example.com.' }),
-    ...(!hasAccess && { access_code: 'That is not the access code of this server.' }),
+    ...(!hasAccess && { access_code: 'Enter this server’s access code.' }),
   };
 }
 

@@ -116,3 +116,11 @@ button:active {
   outline: 2px solid var(--brand);
   outline-offset: 1px;
 }
+
+input:focus-visible {
+  outline-offset: -1px;
+}
+
+input[aria-invalid]:focus-visible {
+  outline-color: var(--danger);
+}

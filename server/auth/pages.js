@@ -8,7 +8,7 @@ const FIELDS = {
   access_code: {
     label: 'Access code',
     attributes: 'autocomplete="off" autocapitalize="none" spellcheck="false"',
-    hint: 'It ends the link that the server prints when it starts.',
+    hint: 'It is at the end of the link that the server prints.',
   },
 };
 
