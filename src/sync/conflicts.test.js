@@ -45,9 +45,27 @@ test('a phone that is a year fast does not outrank an edit made after its own', 
   a.clockError = YEAR;
   await a.editItem(id, { name: 'A' });
   await syncAll(a, b);
+  assert.equal(b.item(id).updatedAt, world.now());
   world.advance(MINUTE);
   await b.editItem(id, { name: 'B' });
   await expectOn([b, a], id, { name: 'B', overwritten: [] });
+});
+
+test('a version that was pulled in under a waiting edit is not replaced unseen', async () => {
+  const { world, a, b, id } = await twoPhones();
+  const { line } = a;
+  a.line = async (request) => {
+    await a.editItem(id, { name: 'A1' });
+    world.advance(MINUTE);
+    await b.editItem(id, { name: 'B' });
+    await b.sync();
+    return line(request);
+  };
+  await a.sync();
+  a.line = line;
+  world.advance(MINUTE);
+  await a.editItem(id, { name: 'A2' });
+  await expectOn([a, b], id, { name: 'A2', overwritten: ['A1', 'B'] });
 });
 
 for (const [name, clockError] of [
