@@ -41,6 +41,7 @@ function showWhatIsDue() {
 }
 
 export const push = {
+  async prepare() {},
   register: async () => (token ??= randomUUID()),
   permission,
 

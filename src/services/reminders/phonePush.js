@@ -6,11 +6,8 @@ const CATEGORIES = { usable: ['used', 'snooze'], renewable: ['renew', 'snooze'],
 /** `Push` on a phone. `notifications` is expo-notifications; only its local calls are used. */
 export function createPhonePush({ notifications, isAndroid, newId, t }) {
   let token;
-  let prepared = false;
 
-  // Android shows no permission prompt until a channel exists.
   async function prepare() {
-    if (prepared) return;
     notifications.setNotificationHandler({
       handleNotification: async () => ({
         shouldShowBanner: true,
@@ -36,7 +33,6 @@ export function createPhonePush({ notifications, isAndroid, newId, t }) {
         })),
       );
     }
-    prepared = true;
   }
 
   async function isChannelOff() {
@@ -45,7 +41,6 @@ export function createPhonePush({ notifications, isAndroid, newId, t }) {
   }
 
   async function permission() {
-    await prepare();
     const { granted, canAskAgain } = await notifications.getPermissionsAsync();
     if (!granted) return canAskAgain ? 'undecided' : 'blocked';
     return isAndroid && (await isChannelOff()) ? 'blocked' : 'granted';
@@ -57,6 +52,9 @@ export function createPhonePush({ notifications, isAndroid, newId, t }) {
   });
 
   return {
+    /** Sets up the channel and the buttons. Call it once a run, before scheduling. */
+    prepare,
+
     /** A random local token: the real ones come from hosted services, which this app does not use. */
     register: async () => (token ??= newId()),
 
@@ -64,7 +62,10 @@ export function createPhonePush({ notifications, isAndroid, newId, t }) {
     permission,
 
     async askPermission() {
-      if ((await permission()) === 'undecided') await notifications.requestPermissionsAsync();
+      if ((await permission()) !== 'undecided') return;
+      // Android shows no prompt until a channel exists.
+      await prepare();
+      await notifications.requestPermissionsAsync();
     },
 
     async pending() {

@@ -27,9 +27,15 @@ export function createPlanner({ push, tables, readClock, readInputs, wording }) 
   let waiting;
   let stopped = false;
 
+  async function start() {
+    if (ledger) return;
+    await push.prepare();
+    ledger = await openLedger(tables);
+  }
+
   const inTurn = (work) =>
     mutex.runExclusive(async () => {
-      ledger ??= await openLedger(tables);
+      await start();
       return work();
     });
 
@@ -119,7 +125,7 @@ export function createPlanner({ push, tables, readClock, readInputs, wording }) 
   function replan() {
     waiting ??= mutex.runExclusive(async () => {
       waiting = null;
-      ledger ??= await openLedger(tables);
+      await start();
       return replanNow();
     });
     return waiting;
