@@ -81,12 +81,12 @@ export async function pushQueue({ store, api, cursor, now, onNotice, onSent }) {
 
 /** Pulls until the server has no more, and resolves to the last page. */
 export async function pullPages({ api, cursor, now, onReceived }) {
-  const fetchPage = (since) => timed(now, () => api.pull(since));
-  let coming = fetchPage(await cursor.read());
+  const askFrom = (since) => timed(now, () => api.pull(since));
+  let coming = askFrom(await cursor.read());
   for (;;) {
     const { reply: page, learnOffset } = await coming;
     // The next page travels while this one is written.
-    coming = page.more ? fetchPage(page.cursor) : null;
+    coming = page.more ? askFrom(page.cursor) : null;
     const written = cursor.commitWith(page.cursor, async (draft) => {
       learnOffset(draft);
       await applyPage(draft, page);
