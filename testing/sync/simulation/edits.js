@@ -14,8 +14,9 @@ function anItemOn({ random }, phone) {
   return random.oneIn(2) ? items[0] : random.oneOf(items);
 }
 
-async function saveVersion({ world, ledger }, phone, item, fields) {
+async function saveVersion({ world, ledger, touched }, phone, item, fields) {
   if (!item) return;
+  touched.add(phone.label + item.id);
   const saved = await phone.save('item', { ...item, ...fields, notes: ledger.newVersion(item.notes) });
   ledger.shownAsSaved(saved.notes);
   assert.ok(Math.abs(saved.updatedAt - world.now()) < STAMP_TOLERANCE_MS, 'a stamp followed a wrong clock');
@@ -62,7 +63,10 @@ function saveTemplate({ world, random }, phone) {
 async function writeAnywhere(sim, phone) {
   const { items, spaces } = await sim.world.stored();
   const spaceId = sim.random.oneOf([...spaces.keys()]);
-  const unseen = [...items.values()].filter(({ id }) => !phone.item(id));
+  // Not one that it once edited: the server rightly takes a device to know what it wrote itself.
+  const unseen = [...items.values()].filter(
+    ({ id }) => !phone.item(id) && !sim.touched.has(phone.label + id),
+  );
   const id = (sim.random.oneIn(2) && sim.random.oneOf(unseen)?.id) || sim.world.newId();
   return saveVersion(sim, phone, anItem({ id, spaceId, createdBy: phone.userId }));
 }

@@ -80,6 +80,7 @@ export async function simulate(seed, counts = {}) {
     calm: true,
     late: [],
     statuses: new Map(),
+    touched: new Set(),
     syncing: new Set(),
     beforeRestore: new Set(),
     note: (line) => story.push(`${'  '.repeat(sim.syncing.size)}${line}`),
