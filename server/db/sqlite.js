@@ -1,3 +1,4 @@
+import { chmodSync, existsSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import { CompiledQuery, SqliteDialect, SqliteDriver } from 'kysely';
 
@@ -13,7 +14,9 @@ class WriteFirstDriver extends SqliteDriver {
 }
 
 function openFile(file) {
+  const isNew = !existsSync(file);
   const database = new Database(file);
+  if (isNew && !database.memory) chmodSync(file, 0o600);
   database.pragma('journal_mode = WAL');
   // With WAL alone, a power cut can undo a commit that was already acknowledged.
   database.pragma('synchronous = FULL');
