@@ -1,3 +1,4 @@
+import zlib from 'node:zlib';
 import compress from '@fastify/compress';
 import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
@@ -65,6 +66,8 @@ export async function buildServer(config) {
     // A page is compressed in milliseconds, which is less than a stream costs.
     syncThreshold: Infinity,
     zlibOptions: { level: 3 },
+    // Each chunk of a push is a trip to another thread, and the default of 16 kB makes dozens.
+    zlib: { ...zlib, createGunzip: () => zlib.createGunzip({ chunkSize: 256 * 1024 }) },
   });
   await describeRoutes(app);
   for (const area of API_AREAS) app.register(area);
