@@ -1,0 +1,120 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import AppText from '../components/AppText.js';
+import Button from '../components/Button.js';
+import { confirm } from '../components/dialogs.js';
+import Screen from '../components/Screen.js';
+import SelectField from '../components/SelectField.js';
+import { canWriteIn } from '../domain/tiers.js';
+import { createItems } from '../redux/itemActions.js';
+import { selectDefaultSpace, selectProfile, selectSpaces } from '../redux/selectors.js';
+import { askForReminders } from '../redux/slices/remindersSlice.js';
+import { showToast } from '../redux/slices/toastSlice.js';
+import { SPACE } from '../theme/index.js';
+import SuggestionCard from './scan/SuggestionCard.js';
+
+export default function ScanReviewScreen({ navigation }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const queryClient = useQueryClient();
+  const profile = useSelector(selectProfile);
+  const spaces = useSelector(selectSpaces).filter((space) => canWriteIn(space, profile));
+  const defaultSpace = useSelector(selectDefaultSpace);
+  const [chosenSpaceId, setSpaceId] = useState();
+  const [rows, setRows] = useState(() =>
+    (queryClient.getQueryData(['suggestions']) ?? []).map((suggestion) => ({
+      id: randomUUID(),
+      suggestion,
+      ticked: true,
+    })),
+  );
+  const [faulty, setFaulty] = useState(false);
+  const [busy, setBusy] = useState(false);
+  const forms = useRef({});
+  const saved = useRef(false);
+
+  const spaceId = (spaces.find(({ id }) => id === chosenSpaceId) ?? defaultSpace)?.id;
+  const ticked = rows.filter((row) => row.ticked);
+  const toggle = (id) => setRows(rows.map((row) => (row.id === id ? { ...row, ticked: !row.ticked } : row)));
+
+  usePreventRemove(true, async ({ data }) => {
+    const edited = !saved.current && rows.some(({ id }) => forms.current[id].touched.length > 0);
+    const leave =
+      !edited ||
+      (await confirm({
+        title: t('form.leave.title'),
+        message: t('form.leave.message'),
+        confirmLabel: t('form.leave.confirm'),
+        danger: true,
+      }));
+    if (leave) navigation.dispatch(data.action);
+  });
+
+  async function save() {
+    // From the bottom up, so that the focus ends on the first fault.
+    const read = [...ticked].reverse().map(({ id }) => ({ id, fields: forms.current[id].validate() }));
+    const complete = read.every(({ fields }) => fields);
+    setFaulty(!complete);
+    if (!complete) return;
+    setBusy(true);
+    const items = read.reverse().map(({ id, fields }) => ({ ...fields, id, spaceId }));
+    saved.current = await dispatch(createItems(items, { source: 'ai' }));
+    setBusy(saved.current);
+    if (!saved.current) return;
+    dispatch(showToast(t('paid.review.saved', { count: items.length })));
+    dispatch(askForReminders());
+    navigation.goBack();
+  }
+
+  const footer = (
+    <>
+      <AppText tone={faulty ? 'expired' : 'muted'} aria-live="polite">
+        {faulty
+          ? t('paid.review.fix')
+          : t('paid.review.count', { ticked: ticked.length, total: rows.length })}
+      </AppText>
+      <View style={styles.buttons}>
+        <Button kind="secondary" label={t('paid.review.discard')} onPress={() => navigation.goBack()} />
+        <Button
+          label={t('paid.review.save')}
+          disabled={ticked.length === 0}
+          busy={busy}
+          onPress={save}
+          style={styles.main}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <Screen title={t('paid.review.title')} footer={footer}>
+      <AppText tone="muted">{t('common.disclaimer')}</AppText>
+      <SelectField
+        label={t('form.fields.spaceId')}
+        value={spaceId}
+        options={spaces.map(({ id, name }) => ({ value: id, label: name }))}
+        onChange={setSpaceId}
+      />
+      {rows.map((row, index) => (
+        <SuggestionCard
+          key={row.id}
+          ref={(form) => void (forms.current[row.id] = form)}
+          suggestion={row.suggestion}
+          number={index + 1}
+          ticked={row.ticked}
+          onToggle={() => toggle(row.id)}
+        />
+      ))}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: SPACE.sm },
+  main: { flex: 1 },
+});
