@@ -1,0 +1,23 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SPACE } from '../theme/index.js';
+import AppText from './AppText.js';
+
+export default function DialogFrame({ title, message, children, footer }) {
+  return (
+    <>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <AppText variant="heading" role="heading" aria-level={2}>
+          {title}
+        </AppText>
+        {Boolean(message) && <AppText tone="muted">{message}</AppText>}
+        {children}
+      </ScrollView>
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACE.md, padding: SPACE.lg },
+  footer: { gap: SPACE.sm, padding: SPACE.lg, paddingTop: 0 },
+});

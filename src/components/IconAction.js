@@ -1,0 +1,21 @@
+import { StyleSheet } from 'react-native';
+import { SPACE, useTheme } from '../theme/index.js';
+import AppText from './AppText.js';
+import Icon from './Icon';
+import Tappable from './Tappable.js';
+
+export default function IconAction({ icon, label, accessibilityLabel, tone = 'brand', style, ...props }) {
+  return (
+    <Tappable once label={accessibilityLabel ?? label} style={[styles.action, style]} {...props}>
+      <Icon name={icon} size={22} color={useTheme()[tone]} />
+      <AppText variant="meta" style={styles.label}>
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { alignItems: 'center', justifyContent: 'center', gap: 2, padding: SPACE.xs, flexShrink: 1 },
+  label: { textAlign: 'center' },
+});

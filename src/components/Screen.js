@@ -1,0 +1,58 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles, SPACE } from '../theme/index.js';
+import Header from './Header.js';
+import SyncBanner from './SyncBanner.js';
+
+/** With `scroll={false}` the children fill the screen with no gutters. `footer` stays above the keyboard. */
+export default function Screen({
+  title,
+  titleTone,
+  back = true,
+  actions,
+  footer,
+  scroll = true,
+  children,
+  ...scrolling
+}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const safeArea = { paddingTop: insets.top, paddingBottom: aboveTabs ? 0 : insets.bottom };
+  return (
+    <View style={[styles.page, safeArea]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <Header title={title} tone={titleTone} back={back} actions={actions} />
+        <SyncBanner quiet={!aboveTabs} />
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+            {...scrolling}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  content: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.xl },
+  footer: {
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,37 @@
+import { getLocales } from 'expo-localization';
+import { daysBetween, fromLocalDate, partsOf, toLocalDate } from '../domain/days.js';
+import { t } from './index.js';
+
+/** Decides how typed dates and numbers are read, and how names sort. */
+export const locale = getLocales()[0].languageTag;
+
+const [MONTHS, SHORT_MONTHS, WEEKDAYS] = ['months', 'shortMonths', 'weekdays'].map((list) =>
+  t(`calendar.${list}`).split(' '),
+);
+const NEAR_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
+
+/** The month is a word, so the date has one reading everywhere. The year is left out when it is `today`'s. */
+export function formatShortDay(day, today) {
+  const [year, month, dayOfMonth] = partsOf(day);
+  const inYear = `${dayOfMonth} ${SHORT_MONTHS[month - 1]}`;
+  return today?.startsWith(year) ? inYear : `${inYear} ${year}`;
+}
+
+export const formatDay = (day) => `${WEEKDAYS[toLocalDate(day).getDay()]} ${formatShortDay(day)}`;
+
+export function formatMonth(day) {
+  const [year, month] = partsOf(day);
+  return `${MONTHS[month - 1]} ${year}`;
+}
+
+export function formatDistance(day, today) {
+  const days = daysBetween(today, day);
+  const wording = NEAR_DAYS[days] ?? (days > 0 ? 'ahead' : 'ago');
+  return t(`distance.${wording}`, { days: Math.abs(days) });
+}
+
+export const formatTime = (instant) =>
+  new Intl.DateTimeFormat(locale, { hour: '2-digit', minute: '2-digit' }).format(instant);
+
+export const formatMoment = (instant) =>
+  `${formatShortDay(fromLocalDate(new Date(instant)))}, ${formatTime(instant)}`;
