@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { Switch } from 'react-native';
+import { useFamily } from '../redux/useFamily.js';
+import { useTheme } from '../theme/index.js';
+import Card from './Card.js';
+import Row from './Row.js';
+
+export default function ShareSwitch({ userId, value, mustStayPrivate, onChange }) {
+  const { t } = useTranslation();
+  const colors = useTheme();
+  const ownerId = useFamily().data?.family?.ownerId ?? userId;
+  if (ownerId !== userId) return null;
+  return (
+    <Card padded={false}>
+      <Row
+        icon="people-outline"
+        title={t('places.form.share')}
+        subtitle={t(mustStayPrivate ? 'places.form.shareLast' : 'places.form.shareHint')}
+        right={
+          <Switch
+            aria-label={t('places.form.share')}
+            value={value}
+            disabled={mustStayPrivate}
+            onValueChange={onChange}
+            trackColor={{ false: colors.outline, true: colors.brand }}
+          />
+        }
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { readFeed } from '../../db/activityQueries.js';
+import { formatMoment } from '../../i18n/format.js';
+import { selectItems, selectNameOf } from '../../redux/selectors.js';
+import { useLocalQuery } from '../../redux/useLocalQuery.js';
+import Button from '../Button.js';
+import Card from '../Card.js';
+import EmptyState from '../EmptyState.js';
+import Row from '../Row.js';
+
+const PAGE = 30;
+const ICONS = {
+  created: 'add-outline',
+  edited: 'pencil-outline',
+  used: 'checkmark-outline',
+  wasted: 'sad-outline',
+  renewed: 'refresh-outline',
+  deleted: 'trash-outline',
+};
+
+export default function ActivityFeed() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const items = useSelector(selectItems);
+  const nameOf = useSelector(selectNameOf);
+  const [shown, setShown] = useState(PAGE);
+  const entries = useLocalQuery(
+    (localStore) => localStore.read((sqlite) => readFeed(sqlite, shown + 1)),
+    shown,
+  );
+
+  if (!entries) return null;
+  if (entries.length === 0) {
+    return (
+      <EmptyState
+        icon="time-outline"
+        title={t('insights.feed.emptyTitle')}
+        message={t('insights.feed.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <>
+      <Card padded={false}>
+        {entries.slice(0, shown).map(({ id, itemId, userId, action, at, undoes }) => (
+          <Row
+            key={id}
+            icon={undoes ? 'arrow-undo-outline' : ICONS[action]}
+            title={items.get(itemId)?.name ?? t('insights.feed.goneItem')}
+            subtitle={t('insights.feed.entry', {
+              action: t(undoes ? 'insights.feed.undone' : `action.${action}`),
+              person: nameOf(userId),
+              when: formatMoment(at),
+            })}
+            onPress={items.has(itemId) ? () => navigation.navigate('ItemDetail', { id: itemId }) : undefined}
+          />
+        ))}
+      </Card>
+      {entries.length > shown && (
+        <Button kind="plain" label={t('insights.feed.more')} onPress={() => setShown(shown + PAGE)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { fold } from './labels.js';
+import { LIMITS } from './limits.js';
+import { TIERS } from './tiers.js';
+
+export const isLastPrivateSpace = (space, spaces) =>
+  !space.familyId && !spaces.some((other) => other.id !== space.id && !other.familyId);
+
+export const hasRoomForSpace = (spaces, userId) =>
+  spaces.filter((space) => space.ownerId === userId).length < LIMITS.spaces;
+
+/** A space may keep its name even if another has the same, as when two people's "Home" meet in a family. */
+export function isNameTaken(name, spaces, ownId) {
+  const namesakes = spaces.filter((space) => fold(space.name) === fold(name));
+  return namesakes.length > 0 && !namesakes.some((space) => space.id === ownId);
+}
+
+/** Every item moves out first, used and deleted ones too, so that History can still restore them. */
+export const spaceRemoval = (space, items, targetId) => [
+  ...items
+    .filter((item) => item.spaceId === space.id)
+    .map((item) => ({ type: 'item', record: { ...item, spaceId: targetId } })),
+  { type: 'space', record: { ...space, deleted: true } },
+];
+
+export function countBySpace(spaces, activeItems, statusOn) {
+  const rows = new Map(spaces.map((space) => [space.id, { space, count: 0, expired: 0 }]));
+  for (const item of activeItems) {
+    const row = rows.get(item.spaceId);
+    if (!row) continue;
+    row.count += 1;
+    if (statusOn(item.date) === 'expired') row.expired += 1;
+  }
+  return [...rows.values()];
+}
+
+/** What the phone can tell by itself. A member with the owner's own plan and no shared space also passes. */
+export const seemsToOwnFamily = ({ id, tier, familyId, familyTier }, spaces) =>
+  Boolean(familyId) &&
+  TIERS[tier].family &&
+  tier === familyTier &&
+  spaces.every((space) => space.ownerId === id);

@@ -1,0 +1,70 @@
+import { shallowEqual } from 'react-redux';
+import { createProgressRecorder } from '../sync/progress.js';
+import { selectFigures } from './progressSelectors.js';
+import {
+  selectActivityVersion,
+  selectBadges,
+  selectItems,
+  selectProgress,
+  selectReadOnly,
+  selectSpaces,
+  selectSynced,
+  selectToday,
+} from './selectors.js';
+
+// Long enough to stay clear of a screen's first paint, and to take a burst of changes as one.
+const SETTLE_MS = 1000;
+
+/** Keeps the account's badges, streak and Buddy up to date. Returns a function that stops watching. */
+export function watchProgress(store, services) {
+  let seen = {};
+  let recordProgress;
+  let timer;
+
+  function readInputs() {
+    const state = store.getState();
+    return {
+      today: selectToday(state),
+      figures: selectFigures(state),
+      badges: selectBadges(state),
+      progress: selectProgress(state),
+    };
+  }
+
+  async function record() {
+    if (services.localStore !== seen.localStore) return;
+    try {
+      const written = await recordProgress();
+      if (written.length > 0) services.scheduler?.wake();
+    } catch (error) {
+      // A device that has just been signed out records again when it is signed in.
+      if (error.code !== 'read_only') console.error(error);
+    }
+  }
+
+  function follow() {
+    const state = store.getState();
+    const { localStore } = services;
+    const next = {
+      localStore,
+      // Half an inventory would give wrong figures.
+      mayWrite: Boolean(localStore) && selectSynced(state) && !selectReadOnly(state),
+      items: selectItems(state),
+      spaces: selectSpaces(state),
+      activity: selectActivityVersion(state),
+      today: selectToday(state),
+    };
+    if (shallowEqual(next, seen)) return;
+    if (localStore !== seen.localStore) recordProgress = createProgressRecorder(localStore, readInputs);
+    seen = next;
+    clearTimeout(timer);
+    if (next.mayWrite) timer = setTimeout(record, SETTLE_MS);
+  }
+
+  const unsubscribe = store.subscribe(follow);
+  follow();
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
+}
