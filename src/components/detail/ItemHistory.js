@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { formatMoment } from '../../i18n/format.js';
+import { selectNameOf } from '../../redux/selectors.js';
+import { useLocalQuery } from '../../redux/useLocalQuery.js';
+import Button from '../Button.js';
+import Card from '../Card.js';
+import { present } from '../dialogs.js';
+import Row from '../Row.js';
+import Section from '../Section.js';
+import VersionDialog from './VersionDialog.js';
+
+const FIRST_SHOWN = 5;
+const SHOWN_PER_TAP = 50;
+const ICONS = {
+  created: 'add-outline',
+  edited: 'create-outline',
+  used: 'checkmark-outline',
+  wasted: 'close-outline',
+  renewed: 'refresh-outline',
+  deleted: 'trash-outline',
+  undone: 'arrow-undo-outline',
+  overwritten: 'git-compare-outline',
+};
+
+export default function ItemHistory({ item }) {
+  const { t } = useTranslation();
+  const nameOf = useSelector(selectNameOf);
+  const entries = useLocalQuery((localStore) => localStore.activityOf(item.id), item.id);
+  const [limit, setLimit] = useState(FIRST_SHOWN);
+  if (!entries?.length) return null;
+
+  function renderEntry({ id, action, userId, at, undoes, overwritten }) {
+    const special = (overwritten && 'overwritten') || (undoes && 'undone');
+    return (
+      <Row
+        key={id}
+        icon={ICONS[special || action]}
+        title={t(special ? `detail.history.${special}` : `action.${action}`)}
+        subtitle={`${nameOf(userId)} · ${formatMoment(at)}`}
+        right={
+          overwritten && (
+            <Button
+              kind="plain"
+              label={t('detail.action.restore')}
+              onPress={() => present(VersionDialog, { id: item.id, version: overwritten })}
+            />
+          )
+        }
+      />
+    );
+  }
+
+  return (
+    <Section title={t('detail.history.title')}>
+      <Card padded={false}>
+        {entries.slice(0, limit).map(renderEntry)}
+        {entries.length > limit && (
+          <Button
+            kind="plain"
+            label={t('detail.history.earlier')}
+            onPress={() => setLimit(limit + SHOWN_PER_TAP)}
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}

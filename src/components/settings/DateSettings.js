@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { LIMITS } from '../../domain/limits.js';
+import { formatTime } from '../../i18n/format.js';
+import { selectSettings } from '../../redux/selectors.js';
+import { changeSettings } from '../../redux/settingsActions.js';
+import Card from '../Card.js';
+import OffsetsField from '../OffsetsField.js';
+import SelectField from '../SelectField.js';
+
+const WINDOWS = Array.from({ length: LIMITS.soonWindowDays }, (_, index) => index + 1);
+// Labelled on a day when no zone changed its clocks.
+const HOURS = Array.from({ length: 24 }, (_, hour) => ({
+  value: hour,
+  label: formatTime(new Date(2024, 0, 10, hour).getTime()),
+}));
+
+export default function DateSettings() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const settings = useSelector(selectSettings);
+  const field = (name) => ({
+    label: t(`settings.${name}`),
+    value: settings[name],
+    onChange: (value) => dispatch(changeSettings({ [name]: value })),
+  });
+  return (
+    <Card>
+      <SelectField
+        {...field('soonWindowDays')}
+        options={WINDOWS.map((count) => ({ value: count, label: t('settings.days', { count }) }))}
+      />
+      <SelectField {...field('reminderHour')} options={HOURS} />
+      <OffsetsField {...field('defaultOffsets')} />
+    </Card>
+  );
+}
