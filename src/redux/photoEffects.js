@@ -1,11 +1,12 @@
 import { Mutex } from 'async-mutex';
 import { uploadPhoto } from '../api/media.js';
 import { readWaitingPhotos } from '../db/waitingPhotos.js';
+import { canWriteIn } from '../domain/tiers.js';
 import { t } from '../i18n/index.js';
 import { jpegUri } from '../services/photos.js';
 import { editItem } from './itemActions.js';
 import { releasePhoto } from './photoActions.js';
-import { selectItem, selectLastSyncedAt, selectReadOnly } from './selectors.js';
+import { selectItem, selectLastSyncedAt, selectProfile, selectReadOnly, selectSpace } from './selectors.js';
 import { selectWaitingPhoto, selectWaitingPhotos, waitingPhotosRead } from './slices/photosSlice.js';
 import { showToast } from './slices/toastSlice.js';
 
@@ -25,6 +26,7 @@ export function watchPhotos({ dispatch, getState, subscribe }, services) {
     const item = selectItem(getState(), itemId);
     if (!stillWaits() || item?.deleted) return;
     if (item) {
+      if (!canWriteIn(selectSpace(getState(), item.spaceId), selectProfile(getState()))) return;
       try {
         const photoHandle = await uploadPhoto(bytes);
         if (!stillWaits() || !(await dispatch(editItem(itemId, { photoHandle })))) return;

@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -42,7 +42,12 @@ export default function ScanReviewScreen({ navigation }) {
   const ticked = rows.filter((row) => row.ticked);
   const toggle = (id) => setRows(rows.map((row) => (row.id === id ? { ...row, ticked: !row.ticked } : row)));
 
-  usePreventRemove(true, async ({ data }) => {
+  // A reload or a link arrives with no scan behind it.
+  useEffect(() => {
+    if (rows.length === 0) navigation.replace('Scan');
+  }, [navigation, rows.length]);
+
+  usePreventRemove(rows.length > 0, async ({ data }) => {
     const edited = !saved.current && rows.some(({ id }) => forms.current[id].touched.length > 0);
     const leave =
       !edited ||
