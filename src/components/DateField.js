@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { readDate } from '../domain/dateInput.js';
+import { isRealDay, shiftDays, shiftMonths } from '../domain/days.js';
+import { formatDay, formatDistance, formatShortDay, locale } from '../i18n/format.js';
+import { selectToday } from '../redux/selectors.js';
+import { makeStyles, SPACE } from '../theme/index.js';
+import AppText from './AppText.js';
+import Chip from './Chip.js';
+import DayPickerButton from './DayPickerButton';
+import TextField from './TextField.js';
+
+const SHORTCUTS = [
+  ['days3', shiftDays, 3],
+  ['week', shiftDays, 7],
+  ['month', shiftMonths, 1],
+  ['months6', shiftMonths, 6],
+  ['year', shiftMonths, 12],
+];
+
+/** `value` is text for `readDate`: what was typed, or the ISO day that a chip or the picker chose. */
+export default function DateField({ label, value, onChange, error, ...input }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const today = useSelector(selectToday);
+  const [typed, setTyped] = useState(null);
+  const { date, options } = readDate(value, { today, locale });
+
+  function type(text) {
+    setTyped(text);
+    onChange(text);
+  }
+
+  return (
+    <View style={styles.field}>
+      <TextField
+        label={label}
+        value={value !== typed && isRealDay(value) ? formatShortDay(value) : value}
+        onChangeText={type}
+        error={error}
+        placeholder={t('form.placeholders.date')}
+        autoCapitalize="none"
+        autoCorrect={false}
+        selectTextOnFocus
+        right={<DayPickerButton label={t('form.date.pick')} day={date} onPick={onChange} />}
+        {...input}
+      />
+      {date && (
+        <AppText variant="label" tone={date < today ? 'expired' : 'brand'} aria-live="polite">
+          {t('form.date.echo', { day: formatDay(date), distance: formatDistance(date, today) })}
+        </AppText>
+      )}
+      {options && !error && <AppText variant="label">{t('form.date.which')}</AppText>}
+      <View style={styles.chips}>
+        {options
+          ? options.map((day) => <Chip key={day} label={formatDay(day)} onPress={() => onChange(day)} />)
+          : SHORTCUTS.map(([name, shift, count]) => (
+              <Chip
+                key={name}
+                label={t(`form.date.chips.${name}`)}
+                selected={date === shift(today, count)}
+                onPress={() => onChange(shift(today, count))}
+              />
+            ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  field: { gap: SPACE.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
+}));

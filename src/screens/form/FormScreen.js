@@ -1,0 +1,55 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import AppText from '../../components/AppText.js';
+import Button from '../../components/Button.js';
+import { confirm } from '../../components/dialogs.js';
+import Screen from '../../components/Screen.js';
+
+/**
+ * A screen with Save, which asks before a changed form is left.
+ * `onSave(fields)` resolves to whether they were saved, and then `onSaved()` leaves.
+ */
+export default function FormScreen({ form, changed, onSave, onSaved, ...screen }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [busy, setBusy] = useState(false);
+  const stage = useRef('editing');
+
+  usePreventRemove(changed || form.touched.length > 0, async ({ data }) => {
+    const leave =
+      stage.current === 'saved' ||
+      (await confirm({
+        title: t('form.leave.title'),
+        message: t('form.leave.message'),
+        confirmLabel: t('form.leave.confirm'),
+        danger: true,
+      }));
+    if (leave) navigation.dispatch(data.action);
+  });
+
+  async function save() {
+    const fields = stage.current === 'editing' && form.validate();
+    if (!fields) return;
+    Keyboard.dismiss();
+    stage.current = 'saving';
+    setBusy(true);
+    const saved = await onSave(fields);
+    stage.current = saved ? 'saved' : 'editing';
+    if (saved) onSaved();
+    else setBusy(false);
+  }
+
+  const footer = (
+    <>
+      {form.faulty.length > 0 && (
+        <AppText variant="label" tone="expired">
+          {t('form.check', { fields: form.faulty.map((name) => t(`form.fields.${name}`)).join(', ') })}
+        </AppText>
+      )}
+      <Button label={t('common.save')} onPress={save} busy={busy} />
+    </>
+  );
+  return <Screen {...screen} footer={footer} />;
+}

@@ -1,0 +1,40 @@
+import { ScrollView, View } from 'react-native';
+import Chip from '../../components/Chip.js';
+import TextField from '../../components/TextField.js';
+import { fold } from '../../domain/labels.js';
+import { suggestLabels } from '../../domain/suggestions.js';
+import { makeStyles, SPACE } from '../../theme/index.js';
+
+/** Free text over a strip of the `known` labels that match it. */
+export default function LabelField({ known, iconOf, value, onChange, ...input }) {
+  const styles = useStyles();
+  const suggestions = suggestLabels(value, known);
+  return (
+    <View style={styles.field}>
+      <TextField value={value} onChangeText={onChange} autoCorrect={false} {...input} />
+      {suggestions.length > 0 && (
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.strip}
+        >
+          {suggestions.map((label) => {
+            const selected = fold(label) === fold(value);
+            return (
+              <Chip
+                key={label}
+                label={label}
+                icon={iconOf?.(label)}
+                selected={selected}
+                onPress={() => onChange(selected ? '' : label)}
+              />
+            );
+          })}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(() => ({ field: { gap: SPACE.xs }, strip: { gap: SPACE.sm } }));
