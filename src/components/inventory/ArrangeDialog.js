@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SORTS } from '../../domain/search.js';
+import Button from '../Button.js';
+import Choice from '../Choice.js';
+import DialogFrame from '../DialogFrame.js';
+
+const GROUPS = ['status', 'space', 'category', 'location'];
+
+export default function ArrangeDialog({ initial, onChange, close }) {
+  const { t } = useTranslation();
+  const [arrangement, setArrangement] = useState(initial);
+  const { sort, reversed, group } = arrangement;
+
+  function change(changes) {
+    const next = { ...arrangement, ...changes };
+    setArrangement(next);
+    onChange(next);
+  }
+
+  return (
+    <DialogFrame
+      title={t('inventory.arrange')}
+      footer={<Button label={t('common.done')} onPress={() => close()} />}
+    >
+      <Choice
+        label={t('inventory.sortBy')}
+        value={sort}
+        options={SORTS.map((value) => ({ value, label: t(`inventory.sort.${value}`) }))}
+        onChange={(value) => change({ sort: value, reversed: false })}
+      />
+      <Choice
+        label={t('inventory.order')}
+        value={reversed}
+        options={[
+          { value: false, label: t(`inventory.forward.${sort}`) },
+          { value: true, label: t(`inventory.reversed.${sort}`) },
+        ]}
+        onChange={(value) => change({ reversed: value })}
+      />
+      <Choice
+        label={t('inventory.groupBy')}
+        value={group}
+        options={[
+          { value: 'none', label: t('inventory.noGroups') },
+          ...GROUPS.map((value) => ({ value, label: t(`inventory.facet.${value}`) })),
+        ]}
+        onChange={(value) => change({ group: value })}
+      />
+    </DialogFrame>
+  );
+}
