@@ -12,7 +12,7 @@ export default function SelectField({ label, value, options, onChange, error, hi
   const colors = useTheme();
   return (
     <Field label={label} error={error} hint={hint}>
-      <View style={styles.box}>
+      <View style={[styles.box, styles.withArrow]}>
         <Picker
           aria-label={label}
           selectedValue={value}

@@ -9,6 +9,7 @@ export const useInputStyles = makeStyles((colors) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.card,
   },
+  withArrow: { paddingRight: SPACE.sm },
   wrong: { borderColor: colors.expired },
   input: {
     ...TYPE.input,

@@ -10,6 +10,7 @@ import { savedSession } from '../services/savedSession.js';
 import { createSyncEngine } from '../sync/engine.js';
 import { createSyncScheduler } from '../sync/scheduler.js';
 import { selectActiveItems, selectRefused, selectSynced, selectUnsent } from './selectors.js';
+import { selectWaitingPhotos } from './slices/photosSlice.js';
 import { committed } from './slices/recordsSlice.js';
 import { askForReminders, cancelReminders } from './slices/remindersSlice.js';
 import {
@@ -89,7 +90,9 @@ export const leaveAccount =
   ({ erase, message } = {}) =>
   async (dispatch, getState, { accountId }) => {
     if (!accountId) return;
-    const owed = selectUnsent(getState()) + selectRefused(getState()).length;
+    const state = getState();
+    const owed =
+      selectUnsent(state) + selectRefused(state).length + Object.keys(selectWaitingPhotos(state)).length;
     await dispatch(cancelReminders());
     await dispatch(closeAccount((engine) => engine.forgetServerCopy()));
     if (erase || owed === 0) await deleteDatabaseAsync(databaseOf(accountId));
