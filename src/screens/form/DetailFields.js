@@ -23,7 +23,7 @@ export default function DetailFields({ form }) {
 
   const units = [...new Set(['', ...UNITS, ...labels.units, draft.unit])];
   const spaceOptions = form.spaces.map(({ id, name }) => ({ value: id, label: name }));
-  if (!spaceOptions.some(({ value }) => value === draft.spaceId)) {
+  if (draft.spaceId && !spaceOptions.some(({ value }) => value === draft.spaceId)) {
     spaceOptions.unshift({ value: draft.spaceId, label: '' });
   }
 

@@ -17,6 +17,7 @@ export default function LabelField({ known, iconOf, value, onChange, ...input })
           horizontal
           keyboardShouldPersistTaps="handled"
           showsHorizontalScrollIndicator={false}
+          style={styles.toCardEdges}
           contentContainerStyle={styles.strip}
         >
           {suggestions.map((label) => {
@@ -37,4 +38,8 @@ export default function LabelField({ known, iconOf, value, onChange, ...input })
   );
 }
 
-const useStyles = makeStyles(() => ({ field: { gap: SPACE.xs }, strip: { gap: SPACE.sm } }));
+const useStyles = makeStyles(() => ({
+  field: { gap: SPACE.xs },
+  toCardEdges: { marginHorizontal: -SPACE.lg },
+  strip: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
+}));

@@ -46,8 +46,11 @@ export default function useDraft({ known, read, item, extra }) {
   const spaceIds = spaces.map(({ id }) => id);
   const prefilled = (fields) => draftOf(fields, { spaceIds, defaultSpaceId, defaultOffsets, locale });
 
-  const [start] = useState(() => ({ ...prefilled(known), ...extra }));
-  const [draft, setDraft] = useState(start);
+  // Defaults are read afresh, because a form can be open before the first sync has brought them.
+  const [opened] = useState({ known, extra });
+  const [entered, setEntered] = useState({});
+  const start = { ...prefilled(opened.known), ...opened.extra };
+  const draft = { ...start, ...entered };
   const [problems, setProblems] = useState({});
   const offsetsChosen = useRef(Boolean(known.reminderOffsets));
   const inputs = useRef({});
@@ -57,7 +60,7 @@ export default function useDraft({ known, read, item, extra }) {
     offsetsChosen.current ||= 'reminderOffsets' in changes;
     const following = 'category' in changes &&
       !offsetsChosen.current && { reminderOffsets: offsetsFor(changes.category, defaultOffsets) };
-    setDraft((current) => ({ ...current, ...changes, ...following }));
+    setEntered((current) => ({ ...current, ...changes, ...following }));
     setProblems((shown) => Object.fromEntries(Object.entries(shown).filter(([name]) => !(name in changes))));
   }
 
