@@ -39,7 +39,7 @@ export default function PlaceScreen({ navigation, route }) {
     const choice = await choose({
       title: label,
       options: [
-        { value: 'rename', icon: 'pencil-outline', label: renaming.title },
+        { value: 'rename', icon: 'create-outline', label: renaming.title },
         {
           value: 'clear',
           icon: 'backspace-outline',
@@ -59,7 +59,7 @@ export default function PlaceScreen({ navigation, route }) {
     <>
       <IconButton icon="add" label={t('inventory.browse.addHere')} onPress={add} />
       {Boolean(label) && items.length > 0 && (
-        <IconButton icon="pencil-outline" label={t(`inventory.browse.edit.${facet}`)} onPress={editLabel} />
+        <IconButton icon="create-outline" label={t(`inventory.browse.edit.${facet}`)} onPress={editLabel} />
       )}
     </>
   );

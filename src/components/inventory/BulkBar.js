@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { canRenew } from '../../domain/renewal.js';
+import { canWriteIn } from '../../domain/tiers.js';
 import { changeItems, renewItems } from '../../redux/itemActions.js';
-import { selectSpaces } from '../../redux/selectors.js';
+import { selectProfile, selectSpaces } from '../../redux/selectors.js';
 import { spaceIcon } from '../../utils/icons.js';
 import { choose } from '../dialogs.js';
 import IconAction from '../IconAction.js';
@@ -14,7 +15,8 @@ import useRelabel from './useRelabel.js';
 export default function BulkBar({ items, onDone }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const spaces = useSelector(selectSpaces);
+  const profile = useSelector(selectProfile);
+  const spaces = useSelector(selectSpaces).filter((space) => canWriteIn(space, profile));
   const { askForLabel } = useRelabel();
   const ids = items.map((item) => item.id);
 

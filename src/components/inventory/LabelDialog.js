@@ -1,24 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { fold, matchLabel } from '../../domain/labels.js';
+import { matchLabel } from '../../domain/labels.js';
 import { LIMITS } from '../../domain/limits.js';
 import { requiredText } from '../../domain/records.js';
+import { suggestLabels } from '../../domain/suggestions.js';
 import { SPACE } from '../../theme/index.js';
 import Button from '../Button.js';
 import Chip from '../Chip.js';
 import DialogFrame from '../DialogFrame.js';
 import TextField from '../TextField.js';
 
-const MOST_SUGGESTIONS = 12;
-
 /** Asks for a category or a location, and closes with the spelling in `known` when there is one. */
 export default function LabelDialog({ title, message, facet, initial = '', known, close }) {
   const { t } = useTranslation();
   const [text, setText] = useState(initial);
   const [error, setError] = useState();
-  const typed = text === initial ? '' : fold(text);
-  const suggestions = known.filter((label) => fold(label).includes(typed)).slice(0, MOST_SUGGESTIONS);
+  const suggestions = suggestLabels(text === initial ? '' : text, known);
 
   function change(value) {
     setText(value);

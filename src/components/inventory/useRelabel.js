@@ -1,34 +1,26 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useStore } from 'react-redux';
-import { labelKey } from '../../domain/facets.js';
 import { BUILT_IN_CATEGORIES } from '../../domain/labels.js';
+import { labelsInUse } from '../../domain/suggestions.js';
 import { changeItems } from '../../redux/itemActions.js';
 import { selectActiveItems } from '../../redux/selectors.js';
 import { present } from '../dialogs.js';
 import LabelDialog from './LabelDialog.js';
-import useFacets from './useFacets.js';
 
 /** Changes the category or location of many items. Both calls resolve to whether anything was saved. */
 export default function useRelabel() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const store = useStore();
-  const valuesOf = useFacets();
 
   /** The labels of other items, so that a rename can also change its own label's spelling. */
   function knownLabels(items, facet) {
     const ids = new Set(items.map((item) => item.id));
     const spaceIds = new Set(items.map((item) => item.spaceId));
     const others = selectActiveItems(store.getState()).filter(
-      (item) =>
-        !ids.has(item.id) && item[facet] !== '' && (facet === 'category' || spaceIds.has(item.spaceId)),
+      (item) => !ids.has(item.id) && (facet === 'category' || spaceIds.has(item.spaceId)),
     );
-    const inUse = valuesOf(others, facet);
-    const builtIn = facet === 'category' ? BUILT_IN_CATEGORIES : [];
-    return [
-      ...inUse.map(({ name }) => name),
-      ...builtIn.filter((name) => !inUse.some(({ key }) => key === labelKey(name))),
-    ];
+    return [...labelsInUse(others, facet), ...(facet === 'category' ? BUILT_IN_CATEGORIES : [])];
   }
 
   function setLabel(items, facet, label) {
