@@ -26,7 +26,7 @@ export default {
   banner: {
     undecided: 'Reminders are off. Allow notifications to be told in time.',
     blocked: 'Reminders are off. Turn on notifications in system settings.',
-    blockedInBrowser: "Reminders are off. Allow notifications in your browser's settings for this site.",
+    blockedInBrowser: 'Reminders are off. Allow notifications for this site.',
     failed: 'Some reminders could not be set.',
   },
   fix: { undecided: 'Allow', blocked: 'Open settings', blockedInBrowser: 'Check again', failed: 'Try again' },
@@ -61,7 +61,7 @@ export default {
     blocked: 'Off. Tap to open system settings.',
     blockedInBrowser: 'Blocked by this browser',
     next: 'Next reminder',
-    nothingNext: 'None',
+    nothingNext: 'None scheduled',
     armed: 'Set ahead',
     armedAll_one: '1 notification, which covers every reminder',
     armedAll_other: '{{count}} notifications, which cover every reminder',
