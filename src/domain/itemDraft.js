@@ -65,7 +65,7 @@ function readFields(draft, schema, { locale, spaceIds, categories, locations }) 
   });
   const problems = Object.fromEntries((error?.issues ?? []).map(({ path, message }) => [path[0], message]));
   if (problem) problems.quantity = problem;
-  if (!spaceIds.includes(draft.spaceId)) problems.spaceId = 'gone';
+  if (!spaceIds.includes(draft.spaceId)) problems.spaceId = draft.spaceId ? 'gone' : 'not_ready';
   return { fields: data, problems };
 }
 

@@ -42,6 +42,10 @@ test('every faulty field is named with its cause', () => {
   });
 });
 
+test('a form that was opened before the first sync says so', () => {
+  assert.deepEqual(read({ spaceId: undefined }), { problems: { spaceId: 'not_ready' } });
+});
+
 test('labels join those that exist, and only a renewal keeps a period', () => {
   const { fields } = read({ category: 'FOOD', location: 'fridge ', renewalPeriod: 'yearly' });
   assert.deepEqual([fields.category, fields.location, fields.renewalPeriod], ['Food', 'Fridge', 'none']);

@@ -67,7 +67,10 @@ export default {
       too_many: 'An item can have {{offsets}} reminders at most. Remove one first.',
       unreadable: 'Enter whole days from 0 to {{offsetDays}}.',
     },
-    spaceId: { gone: 'That space is no longer available. Choose another.' },
+    spaceId: {
+      gone: 'That space is no longer available. Choose another.',
+      not_ready: 'Your spaces had not arrived yet. Save again in a moment.',
+    },
   },
   add: {
     title: 'Add',
