@@ -9,7 +9,7 @@ import { isActive } from '../domain/status.js';
 import { selectItems } from '../redux/selectors.js';
 import { SPACE } from '../theme/index.js';
 
-/** The items of a tapped notification, in the order that it named them. */
+/** The items of a tapped notification that are still active. */
 export default function DueScreen({ navigation, route }) {
   const { t } = useTranslation();
   const all = useSelector(selectItems);
