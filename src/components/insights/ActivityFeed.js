@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { readFeed } from '../../db/activityQueries.js';
-import { formatMoment } from '../../i18n/format.js';
-import { selectItems, selectNameOf } from '../../redux/selectors.js';
+import { fromLocalDate } from '../../domain/days.js';
+import { formatShortDay, formatTime } from '../../i18n/format.js';
+import { selectItems, selectNameOf, selectToday } from '../../redux/selectors.js';
 import { useLocalQuery } from '../../redux/useLocalQuery.js';
 import Button from '../Button.js';
 import Card from '../Card.js';
@@ -26,6 +27,7 @@ export default function ActivityFeed() {
   const navigation = useNavigation();
   const items = useSelector(selectItems);
   const nameOf = useSelector(selectNameOf);
+  const today = useSelector(selectToday);
   const [shown, setShown] = useState(PAGE);
   const entries = useLocalQuery(
     (localStore) => localStore.read((sqlite) => readFeed(sqlite, shown + 1)),
@@ -53,7 +55,8 @@ export default function ActivityFeed() {
             subtitle={t('insights.feed.entry', {
               action: t(undoes ? 'insights.feed.undone' : `action.${action}`),
               person: nameOf(userId),
-              when: formatMoment(at),
+              day: formatShortDay(fromLocalDate(new Date(at)), today),
+              time: formatTime(at),
             })}
             onPress={items.has(itemId) ? () => navigation.navigate('ItemDetail', { id: itemId }) : undefined}
           />

@@ -13,7 +13,7 @@ import Section from '../Section.js';
 import TrendChart, { OUTCOME_TONES } from './TrendChart.js';
 
 const PERIODS = [30, 90, null];
-const TREND_WEEKS = 6;
+const TREND_WEEKS = 5;
 
 function adviceOn({ days, lastDay, wastedToday }, today) {
   if (days === 0) return wastedToday ? 'wasted' : 'start';

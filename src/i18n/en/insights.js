@@ -7,7 +7,7 @@ export default {
   saved: 'Saved',
   wasted: 'Wasted',
   figure: '{{label}}: {{count}}',
-  savedMeaning: 'An item is saved when you mark it used on or before its date.',
+  savedMeaning: 'Saved means used on or before its date.',
   trend: {
     title: 'Weekly trend',
     week: '{{from}} to {{to}}: {{saved}} saved, {{wasted}} wasted',
@@ -24,7 +24,7 @@ export default {
   feed: {
     emptyTitle: 'No activity yet',
     emptyMessage: 'What you and your family add, use and renew appears here.',
-    entry: '{{action}} · {{person}} · {{when}}',
+    entry: '{{action}} · {{person}} · {{day}}, {{time}}',
     undone: 'Undone',
     goneItem: 'Removed item',
     more: 'Show more',
