@@ -101,6 +101,7 @@ test.describe('a new release', () => {
 
     await page.getByRole('textbox', { name: 'Name' }).clear();
     await page.goBack();
+    await page.getByRole('tab', { name: 'Home' }).click();
     await page.getByRole('button', { name: 'Update' }).click();
     await expect(marker).toHaveCount(1);
     await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
