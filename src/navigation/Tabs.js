@@ -3,6 +3,7 @@ import HomeScreen from '../screens/HomeScreen.js';
 import { createStack } from './createStack.js';
 import { later } from './later.js';
 import TabBar from './TabBar.js';
+import TabScene from './TabScene.js';
 
 const { Navigator, Screen } = createBottomTabNavigator();
 
@@ -21,7 +22,11 @@ const TABS = [
 
 export default function Tabs() {
   return (
-    <Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Navigator
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {TABS.map(([name, component, titleKey, icon]) => (
         <Screen key={name} name={name} component={component} options={{ titleKey, icon }} />
       ))}
