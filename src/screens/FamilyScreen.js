@@ -110,7 +110,7 @@ export default function FamilyScreen({ navigation }) {
               />
             </Card>
           )}
-          <Button kind="danger" label={t(`paid.family.${exit}`)} disabled={change.isPending} onPress={part} />
+          <Button kind="plain" label={t(`paid.family.${exit}`)} disabled={change.isPending} onPress={part} />
         </>
       )}
     </Screen>
