@@ -1,11 +1,12 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import { confirm } from '../../components/dialogs.js';
 import Screen from '../../components/Screen.js';
+import { askBeforePageCloses } from '../../services/pageClosing';
 
 /**
  * A screen with Save, which asks before a changed form is left.
@@ -17,7 +18,9 @@ export default function FormScreen({ form, changed, onSave, onSaved, ...screen }
   const [busy, setBusy] = useState(false);
   const stage = useRef('editing');
 
-  usePreventRemove(changed || form.touched.length > 0, async ({ data }) => {
+  const unsaved = changed || form.touched.length > 0;
+  useEffect(() => (unsaved ? askBeforePageCloses() : undefined), [unsaved]);
+  usePreventRemove(unsaved, async ({ data }) => {
     const leave =
       stage.current === 'saved' ||
       (await confirm({
