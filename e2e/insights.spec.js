@@ -42,6 +42,7 @@ test('check 12: using an item before its date adds one to saved and to the strea
     await expect(shown(phone, /^1-day streak$/)).toBeVisible();
     await expect(phone.getByRole('img', { name: /1 saved, 0 wasted/ })).toBeVisible();
   }
+  await expectAccessible(page);
   await openTab(page, 'Activity');
   await expect(shown(page, /^Used · You/)).toBeVisible();
   await openTab(page, 'Badges');
