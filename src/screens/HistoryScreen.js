@@ -18,7 +18,6 @@ import { formatShortDay } from '../i18n/format.js';
 import { restoreItems } from '../redux/itemActions.js';
 import { selectItems, selectTimeZone, selectToday } from '../redux/selectors.js';
 import { SPACE } from '../theme/index.js';
-import { categoryIcon } from '../utils/icons.js';
 
 function PastItem({ item, navigation }) {
   const { t } = useTranslation();
@@ -49,7 +48,6 @@ function PastItem({ item, navigation }) {
     <View style={styles.row}>
       <Card padded={false}>
         <Row
-          icon={categoryIcon(item.category)}
           title={name}
           subtitle={t('inventory.ended', {
             ending: t(`state.${endingOf(item)}`),
