@@ -38,8 +38,6 @@ const projectFor = (platform) => ({
     ...Object.fromEntries(
       Object.entries(DOUBLES).map(([name, file]) => [`^${name}$`, `<rootDir>/testing/phone/${file}.js`]),
     ),
-    '^react-native-gesture-handler/ReanimatedSwipeable$':
-      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/testing/phone/setup.js'],

@@ -50,12 +50,14 @@ function ItemRow({ item, onPress, onLongPress, selected, right, style, ...props 
             <AppText variant="strong" numberOfLines={1} style={styles.name}>
               {item.name}
             </AppText>
-            {urgent && <Icon name="flag" size={14} color={colors.soon} />}
             <StatusChip status={status} />
           </View>
-          <AppText variant="meta" tone="muted" numberOfLines={1}>
-            {where}
-          </AppText>
+          <View style={styles.line}>
+            <AppText variant="meta" tone="muted" numberOfLines={1} style={styles.name}>
+              {where}
+            </AppText>{' '}
+            {urgent && <Icon name="flag" size={14} color={colors.soon} />}
+          </View>
           <View style={styles.line}>
             <LifeBar item={item} style={styles.bar} />
             <AppText variant="meta" tone={status === 'expired' ? 'expired' : 'text'} style={styles.when}>
@@ -91,6 +93,6 @@ const useStyles = makeStyles((colors) => ({
   words: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACE.sm },
   name: { flex: 1 },
-  bar: { width: '30%' },
+  bar: { flex: 1, minWidth: SPACE.xl, maxWidth: '30%' },
   when: { flexShrink: 1 },
 }));

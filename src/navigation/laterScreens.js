@@ -1,7 +1,8 @@
 // Every screen that the first paint does not need. In a browser they arrive together, as one later download.
-// Modules otherwise run at first use, and these two would hold up the first opening of Inventory.
+// Modules otherwise run at first use, and these would hold up the first opening of Inventory.
 import '@shopify/flash-list';
-import 'react-native-gesture-handler/ReanimatedSwipeable';
+import 'react-native-gesture-handler';
+import 'react-native-reanimated';
 
 export { default as Add } from '../screens/AddScreen.js';
 export { default as Browse } from '../screens/BrowseScreen.js';

@@ -13,6 +13,9 @@ import SwipeRow from './SwipeRow.js';
 // Otherwise the list follows its top row when a search or a sort moves that row.
 const STAY_AT_OFFSET = { disabled: true };
 
+// About a row and a half: each row drawn ahead is paid for at every search and sort.
+const DRAW_AHEAD = 120;
+
 const idOf = (row) => row.id;
 const typeOf = (row) => (row.heading ? 'heading' : 'item');
 
@@ -68,6 +71,7 @@ export default function ItemList({ list }) {
       renderItem={renderRow}
       keyExtractor={idOf}
       getItemType={typeOf}
+      drawDistance={DRAW_AHEAD}
       maintainVisibleContentPosition={STAY_AT_OFFSET}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
