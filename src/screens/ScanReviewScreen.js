@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import AppText from '../components/AppText.js';
 import Button from '../components/Button.js';
-import { confirm } from '../components/dialogs.js';
 import Screen from '../components/Screen.js';
 import SelectField from '../components/SelectField.js';
 import { canWriteIn } from '../domain/tiers.js';
@@ -16,6 +15,7 @@ import { selectDefaultSpace, selectProfile, selectSpaces } from '../redux/select
 import { askForReminders } from '../redux/slices/remindersSlice.js';
 import { showToast } from '../redux/slices/toastSlice.js';
 import { SPACE } from '../theme/index.js';
+import { askToDiscard } from './form/askToDiscard.js';
 import SuggestionCard from './scan/SuggestionCard.js';
 
 export default function ScanReviewScreen({ navigation }) {
@@ -49,14 +49,7 @@ export default function ScanReviewScreen({ navigation }) {
 
   usePreventRemove(rows.length > 0, async ({ data }) => {
     const edited = !saved.current && rows.some(({ id }) => forms.current[id].touched.length > 0);
-    const leave =
-      !edited ||
-      (await confirm({
-        title: t('form.leave.title'),
-        message: t('form.leave.message'),
-        confirmLabel: t('form.leave.confirm'),
-        danger: true,
-      }));
+    const leave = !edited || (await askToDiscard());
     if (leave) navigation.dispatch(data.action);
   });
 

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
-import { confirm } from '../../components/dialogs.js';
 import Screen from '../../components/Screen.js';
 import { askBeforePageCloses } from '../../services/pageClosing';
+import { askToDiscard } from './askToDiscard.js';
 
 /**
  * A screen with Save, which asks before a changed form is left.
@@ -21,14 +21,7 @@ export default function FormScreen({ form, changed, onSave, onSaved, ...screen }
   const unsaved = changed || form.touched.length > 0;
   useEffect(() => (unsaved ? askBeforePageCloses() : undefined), [unsaved]);
   usePreventRemove(unsaved, async ({ data }) => {
-    const leave =
-      stage.current === 'saved' ||
-      (await confirm({
-        title: t('form.leave.title'),
-        message: t('form.leave.message'),
-        confirmLabel: t('form.leave.confirm'),
-        danger: true,
-      }));
+    const leave = stage.current === 'saved' || (await askToDiscard());
     if (leave) navigation.dispatch(data.action);
   });
 
