@@ -1,11 +1,13 @@
 // Chromium itself logs these for calls that the app handles: no connection, and the server's refusals.
 const HANDLED_BY_THE_APP =
   /^Failed to load resource: .*(ERR_INTERNET_DISCONNECTED|status of (401|403|409|410))/;
+// And this when the connection goes while it looks for a new service worker.
+const RELEASE_CHECK_OFFLINE = /^An unknown error occurred when fetching the script/;
 
 /** Collects console errors and warnings, uncaught errors, and requests to any origin but those given. */
 export function createFaultLog(origins) {
   const faults = [];
-  const allowed = [HANDLED_BY_THE_APP];
+  const allowed = [HANDLED_BY_THE_APP, RELEASE_CHECK_OFFLINE];
 
   return {
     watch(context) {
