@@ -1,4 +1,4 @@
-import { isDeepStrictEqual } from 'node:util';
+import { isSame } from '../../src/domain/isSame.js';
 
 export const APPLIED = { status: 200 };
 export const LOST = { status: 409, code: 'conflict' };
@@ -15,9 +15,7 @@ export const overLimit = (things, limit) => ({
 /** Whether `record` says what `stored` says. A field that was left out counts as null. */
 export function saysTheSame(record, stored, ignoredField) {
   for (const field in stored) {
-    const value = record[field] ?? null;
-    if (value !== stored[field] && field !== ignoredField && !isDeepStrictEqual(value, stored[field]))
-      return false;
+    if (field !== ignoredField && !isSame(record[field] ?? null, stored[field])) return false;
   }
   return true;
 }

@@ -1,7 +1,8 @@
 import { Mutex } from 'async-mutex';
+import { isSame } from '../domain/isSame.js';
 import { readActivity, saveActivity } from './activity.js';
 import { migrate } from './migrate.js';
-import { isSame, showChange } from './patch.js';
+import { showChange } from './patch.js';
 import { appendToQueue, COUNT_UNSENT } from './queue.js';
 import { countByPerson, keyOf, RECORD_TYPES, VERSIONED_TYPES } from './recordTypes.js';
 import { forgetRefused, readRefused } from './refused.js';

@@ -1,10 +1,9 @@
 import { partsOf } from './days.js';
+import { isSame } from './isSame.js';
 import { canRenew, renewalChanges } from './renewal.js';
 import { isActive } from './status.js';
 
 // A rule takes an item and `{ userId, now, today, newId }`. It gives `{ action, fields }`, or null where it does not apply.
-
-const differs = (a, b) => JSON.stringify(a) !== JSON.stringify(b);
 
 export const closing =
   (state) =>
@@ -21,7 +20,7 @@ export const renewing =
 /** Keeps only what really differs, so that a save with no change writes nothing. */
 export const editing = (wanted) => (item) => {
   const fields = Object.fromEntries(
-    Object.entries(wanted).filter(([key, value]) => differs(value, item[key])),
+    Object.entries(wanted).filter(([key, value]) => !isSame(value, item[key])),
   );
   if ('date' in fields && !('anchorDay' in wanted)) fields.anchorDay = partsOf(fields.date)[2];
   if ((fields.kind ?? item.kind) === 'expiry') {

@@ -1,3 +1,5 @@
+import { isSame } from './isSame.js';
+
 /** What an overwritten version can bring back. Whether the item is used, wasted or deleted stays as it is. */
 const RESTORABLE = [
   'name',
@@ -17,7 +19,7 @@ const RESTORABLE = [
 
 /** The fields in which `version` differs from `item`. A space that is not in `spaceIds` is left out. */
 export function restorableFields(item, version, spaceIds) {
-  const differing = RESTORABLE.filter((key) => JSON.stringify(item[key]) !== JSON.stringify(version[key]));
+  const differing = RESTORABLE.filter((key) => !isSame(item[key], version[key]));
   const possible = differing.filter((key) => key !== 'spaceId' || spaceIds.includes(version.spaceId));
   return Object.fromEntries(possible.map((key) => [key, version[key]]));
 }

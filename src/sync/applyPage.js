@@ -1,7 +1,8 @@
 import { removeActivity, saveActivity } from '../db/activity.js';
-import { isSame, showChange } from '../db/patch.js';
+import { showChange } from '../db/patch.js';
 import { keyOf, RECORD_TYPES, VERSIONED_TYPES } from '../db/recordTypes.js';
 import { itemKeysIn, readHeld, saveServerVersions } from '../db/serverVersions.js';
+import { isSame } from '../domain/isSame.js';
 
 function versionsIn(page) {
   const versions = new Map();
