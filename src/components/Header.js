@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../theme/index.js';
+import { BAR_TEXT_SCALE } from '../utils/useLargeText.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 
@@ -16,7 +17,8 @@ export default function Header({ title, tone, back, actions }) {
         tone={tone}
         role="heading"
         aria-level={1}
-        numberOfLines={1}
+        numberOfLines={2}
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
         style={[styles.title, !back && styles.leading]}
       >
         {title}

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { SPACE, useTheme } from '../theme/index.js';
+import { BAR_TEXT_SCALE } from '../utils/useLargeText.js';
 import AppText from './AppText.js';
 import Icon from './Icon';
 import Tappable from './Tappable.js';
@@ -8,7 +9,7 @@ export default function IconAction({ icon, label, accessibilityLabel, tone = 'br
   return (
     <Tappable once label={accessibilityLabel ?? label} style={[styles.action, style]} {...props}>
       <Icon name={icon} size={22} color={useTheme()[tone]} />
-      <AppText variant="meta" style={styles.label}>
+      <AppText variant="meta" maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.label}>
         {label}
       </AppText>
     </Tappable>

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { makeStyles } from '../theme/index.js';
+import { BAR_TEXT_SCALE } from '../utils/useLargeText.js';
 import AppText from './AppText.js';
 import Tappable from './Tappable.js';
 
@@ -16,7 +17,11 @@ export default function UnderlinedTabs({ value, options, onChange }) {
           onPress={() => onChange(option.value)}
           style={[styles.tab, option.value === value && styles.current]}
         >
-          <AppText variant="label" tone={option.value === value ? 'brand' : 'muted'}>
+          <AppText
+            variant="label"
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            tone={option.value === value ? 'brand' : 'muted'}
+          >
             {option.label}
           </AppText>
         </Tappable>
