@@ -47,7 +47,7 @@ export async function takeStep(app, kind, key) {
   const step = await app.db
     .deleteFrom('signInSteps')
     .where('keyHash', '=', digestOf(kind + key))
-    .returningAll()
+    .returning(['body', 'expiresAt'])
     .executeTakeFirst();
   return step && step.expiresAt > app.now() ? JSON.parse(step.body) : null;
 }

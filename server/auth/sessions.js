@@ -2,6 +2,7 @@ import { lockHouseholds, withAccountDetails } from '../accounts/accounts.js';
 import { transact } from '../db/database.js';
 import { prepared } from '../db/prepared.js';
 import { HttpError } from '../http/errors.js';
+import { householdSpacesIn, withHouseholdSpaces } from '../sync/spaces.js';
 import { digestOf, randomToken } from '../tokens.js';
 
 const WHY_NOT = {
@@ -10,26 +11,29 @@ const WHY_NOT = {
   unknown_session: 'Sign in to continue.',
 };
 
+// One query, since it is all that a poll with nothing new asks of the database.
 const sessionRows = prepared((db, tokenHash) =>
-  withAccountDetails(
-    db
-      .selectFrom('sessions')
-      .leftJoin('devices', 'devices.key', 'sessions.deviceKey')
-      .leftJoin('accounts', 'accounts.id', 'devices.accountId'),
-  )
+  db
+    .selectFrom('sessions')
+    .leftJoin('devices', 'devices.key', 'sessions.deviceKey')
+    .leftJoin('accounts', 'accounts.id', 'devices.accountId')
+    .$call(withAccountDetails)
+    .$call(withHouseholdSpaces)
     .select(['endedAs', 'deviceKey', 'devices.id as deviceId', 'active', 'lastSeen', 'lastSyncedAt'])
     .where('tokenHash', '=', tokenHash),
 );
 
 /** `{ account, device }` for a live session, and `{ refusal }` for any other. */
 export async function findSession(db, tokenHash) {
-  const [row] = tokenHash ? await sessionRows(db, tokenHash) : [];
+  const rows = tokenHash ? await sessionRows(db, tokenHash) : [];
+  const [row] = rows;
   if (!row || row.endedAs) {
     const code = row?.endedAs ?? 'unknown_session';
     return { refusal: new HttpError(401, code, WHY_NOT[code]) };
   }
   const { deviceKey: key, deviceId: id, active, lastSeen, lastSyncedAt } = row;
-  return { account: row, device: { key, id, limited: !active, lastSeen, lastSyncedAt } };
+  const account = Object.assign(row, { householdSpaces: householdSpacesIn(rows) });
+  return { account, device: { key, id, limited: !active, lastSeen, lastSyncedAt } };
 }
 
 /** Ends the device's earlier session and returns the token of a new one. Only its hash is stored. */

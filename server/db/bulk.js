@@ -1,7 +1,7 @@
 import { prepared } from './prepared.js';
 
 // Both databases limit the variables of one statement.
-const ROWS_PER_STATEMENT = 250;
+const ROWS_PER_STATEMENT = 100;
 
 export function* chunksOf(list, size = ROWS_PER_STATEMENT) {
   for (let start = 0; start < list.length; start += size) yield list.slice(start, start + size);

@@ -12,6 +12,12 @@ export const changeSchema = z.object({
   record: z.unknown(),
 });
 
+// Compiled, since a first sync validates thousands of changes.
+const envelopeSchema = z.compile(changeSchema);
+const recordSchemas = Object.fromEntries(
+  Object.entries(RECORD_SCHEMAS).map(([type, schema]) => [type, z.compile(schema)]),
+);
+
 // Enough of an invalid record to find its stored version, so that the answer can carry that.
 const identitySchema = z.object({ id: z.guid().catch(''), code: RECORD_SCHEMAS.badge.shape.code.catch('') });
 
@@ -31,11 +37,11 @@ export function readChange(raw) {
   const id = typeof raw?.id === 'string' ? raw.id : null;
   // Any text is an id, but not any text fits in an index.
   const key = id === null || PLAIN_ID.test(id) ? id : digestOf(JSON.stringify(id));
-  const envelope = changeSchema.safeParse(raw);
+  const envelope = envelopeSchema.safeParse(raw);
   if (!envelope.success) return { id, key, refusal: invalid(envelope.error) };
 
   const { type, base, record: sent } = envelope.data;
-  const { data: record, error } = RECORD_SCHEMAS[type].safeParse(sent);
+  const { data: record, error } = recordSchemas[type].safeParse(sent);
   if (!error) return { id, key, type, base, sent, record };
   return {
     id,

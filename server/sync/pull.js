@@ -4,7 +4,7 @@ import { inSnapshot } from '../db/database.js';
 import { prepared } from '../db/prepared.js';
 import { feedTag, readCursor, writeCursor } from './cursor.js';
 import { PERSONAL_FEED, SPACE_FEED } from './feeds.js';
-import { canSee, householdSpaces, spaceRecordOf } from './spaces.js';
+import { canSee, spaceRecordOf } from './spaces.js';
 import { RECORD_TYPES } from './types/index.js';
 
 const SOURCES = Object.values(RECORD_TYPES).flatMap((type) => type.sources);
@@ -23,9 +23,9 @@ const familyPeople = prepared((db, familyId) =>
 const isBehind = (feed) => feed.position < feed.head;
 
 /** What the caller may see, and how far their cursor has come in each feed. Spaces go first, for their items. */
-async function viewOf(db, account, since) {
+function viewOf(account, since) {
   const positions = readCursor(since, account.epoch);
-  const spaces = (await householdSpaces(db, account)).filter((space) => canSee(space, account));
+  const spaces = account.householdSpaces.filter((space) => canSee(space, account));
   function feedOf(kind, { id, head }) {
     const tag = feedTag(kind, id);
     const position = positions.get(tag);
@@ -78,12 +78,12 @@ async function pageOf(db, { account, spaces, feeds }, { config, now }) {
 /** The next page after the cursor `since`, as JSON text. */
 export async function readPage({ server: app, account, tokenHash }, since) {
   // Most polls find nothing new, and need no transaction.
-  const glance = await viewOf(app.db, account, since);
+  const glance = viewOf(account, since);
   if (!glance.feeds.some(isBehind)) return pageOf(app.db, glance, app);
 
   return inSnapshot(app.db, async (trx) => {
     const session = await findSession(trx, tokenHash);
     if (session.refusal) throw session.refusal;
-    return pageOf(trx, await viewOf(trx, session.account, since), app);
+    return pageOf(trx, viewOf(session.account, since), app);
   });
 }

@@ -1,4 +1,18 @@
-import { prepared } from '../db/prepared.js';
+export const SPACE_COLUMNS = [
+  'id',
+  'name',
+  'icon',
+  'ownerId',
+  'familyId',
+  'createdAt',
+  'updatedAt',
+  'deleted',
+  'writtenBy',
+  'liveItems',
+  'head',
+];
+
+const ALIASES = SPACE_COLUMNS.map((column) => [column, `space_${column}`]);
 
 export const canSee = (space, account) =>
   !space.deleted &&
@@ -15,15 +29,17 @@ export const spaceRecordOf = ({ id, name, icon, ownerId, familyId, createdAt, up
   deleted: Boolean(deleted),
 });
 
-const spacesOwnedBy = prepared((db, oneId, otherId) =>
-  db
-    .selectFrom('spaces')
-    .selectAll()
-    .where('ownerId', 'in', [oneId, otherId])
-    .orderBy('createdAt')
-    .orderBy('id'),
-);
+/** Gives a query from `withAccountDetails` a row for each space of the account and of its family's owner. */
+export const withHouseholdSpaces = (query) =>
+  query
+    .leftJoin('spaces', (join) =>
+      join.on((eb) => eb('spaces.ownerId', 'in', [eb.ref('accounts.id'), eb.ref('families.ownerId')])),
+    )
+    .select(ALIASES.map(([column, alias]) => `spaces.${column} as ${alias}`))
+    .orderBy('spaces.createdAt')
+    .orderBy('spaces.id');
 
-/** The rows of the account's spaces and of its family owner's, who owns every shared one. */
-export const householdSpaces = (db, account) =>
-  spacesOwnedBy(db, account.id, account.familyOwnerId ?? account.id);
+export function householdSpacesIn(rows) {
+  const spaceIn = (row) => Object.fromEntries(ALIASES.map(([column, alias]) => [column, row[alias]]));
+  return rows.map(spaceIn).filter((space) => space.id !== null);
+}

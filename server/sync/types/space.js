@@ -1,15 +1,15 @@
 import { LIMITS } from '../../../src/domain/limits.js';
 import { canWriteIn, TIERS } from '../../../src/domain/tiers.js';
-import { preparedAmong, rowsById } from '../../db/bulk.js';
+import { rowsById } from '../../db/bulk.js';
 import { APPLIED, FORBIDDEN, GATED, LOST, overLimit, settle, stampedAfter } from '../conflicts.js';
-import { canSee, householdSpaces, spaceRecordOf } from '../spaces.js';
+import { canSee, SPACE_COLUMNS, spaceRecordOf } from '../spaces.js';
 import { Versions } from '../versions.js';
 
 const DELETED = { status: 403, code: 'space_deleted' };
 const NOT_EMPTY = { status: 403, code: 'not_empty' };
 const READ_ONLY = { status: 403, code: 'read_only' };
 
-const findSpaces = preparedAmong((db, ids) => db.selectFrom('spaces').selectAll().where('id', 'in', ids));
+const findSpaces = rowsById('spaces', SPACE_COLUMNS);
 const findFamilies = rowsById('families', ['id', 'ownerId']);
 
 const versionOf = (row) => ({
@@ -40,7 +40,7 @@ class SpaceStore {
 
   async load(records) {
     const { trx, account } = this.push;
-    const household = await householdSpaces(trx, account);
+    const household = account.householdSpaces;
     this.versions.add(household);
     this.spaceCount = household.filter((space) => space.ownerId === account.id && !space.deleted).length;
     this.itemCounts = new Map();
