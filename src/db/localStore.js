@@ -37,6 +37,8 @@ export async function openLocalStore({ sqlite, newId, now, onCommit }) {
     serverOffset: 0,
     // How many of the oldest queue entries the server has taken as sent, in a push that is not yet filed.
     acceptedCount: 0,
+    // Earlier cursors that are still stored, since a power cut could go back to a commit that names one.
+    spareCursorKeys: [],
     ...JSON.parse(saved.body),
     unsent: saved.unsent,
   };
@@ -114,7 +116,21 @@ export async function openLocalStore({ sqlite, newId, now, onCommit }) {
     onCommit(patch);
   }
 
-  const commit = (work) => inTurn(() => runCommit(work));
+  async function runUnflushed(work) {
+    await sqlite.execAsync('PRAGMA synchronous = NORMAL');
+    try {
+      return await runCommit(work);
+    } finally {
+      await sqlite.execAsync('PRAGMA synchronous = FULL');
+    }
+  }
+
+  /**
+   * Where `repeatable(sqlite)` holds, the commit does not wait for the disk. It still outlives a killed app,
+   * but a power cut may undo it until the next commit that does wait.
+   */
+  const commit = (work, { repeatable } = {}) =>
+    inTurn(async () => ((await repeatable?.(sqlite)) ? runUnflushed(work) : runCommit(work)));
 
   return {
     load: () => inTurn(load),

@@ -1,10 +1,8 @@
-import { LIMITS } from '../domain/limits.js';
 import { readJsonRows } from './jsonRows.js';
 import { keyOf, RECORD_TYPES } from './recordTypes.js';
 
-// Room for what a change carries besides its record, and then for the cursor and one last record.
-const ENVELOPE_BYTES = 128;
-const PUSH_BUDGET = LIMITS.pushBytes - 64 * 1024;
+// So many of the largest records there can be still fit the server's limit on a push.
+export const PUSH_SIZE = 800;
 
 /** Each change takes the base of its record's previous entry, or else the stamp of the server's version. */
 export async function appendToQueue(sqlite, prefix, changes) {
@@ -23,22 +21,19 @@ export async function appendToQueue(sqlite, prefix, changes) {
 
 const seqOf = (change) => Number(change.id.slice(change.id.indexOf('.') + 1));
 
-/** The oldest changes, or those that follow `after`, as many as one push may carry and in its form. */
-export function readOldestChanges(sqlite, { after, limit = LIMITS.pushChanges } = {}) {
-  return readJsonRows(
+/** The oldest changes, or those that follow `after`, as many as one push carries and in its form. */
+export const readOldestChanges = (sqlite, { after, limit = PUSH_SIZE } = {}) =>
+  readJsonRows(
     sqlite,
     `SELECT seq, '{"id":"' || prefix || '.' || seq || '","type":"' || type
        || '","base":' || coalesce(base, 'null') || ',"record":' || body || '}' AS json
-     FROM queue WHERE seq IN (
-       SELECT seq FROM (
-         SELECT seq, sum(octet_length(body) + ${ENVELOPE_BYTES}) OVER (ORDER BY seq) - octet_length(body) AS ahead
-         FROM queue WHERE seq > ? ORDER BY seq LIMIT ?
-       ) WHERE ahead <= ${PUSH_BUDGET}
-     )`,
+     FROM queue WHERE seq > ? ORDER BY seq LIMIT ?`,
     [after ? seqOf(after) : 0, limit],
     { ordered: true },
   );
-}
+
+export const isNewest = async (sqlite, change) =>
+  !(await sqlite.getFirstAsync('SELECT 1 FROM queue WHERE seq > ? LIMIT 1', [seqOf(change)]));
 
 /** Makes these changes the server's versions of their records, without reading them out of SQLite again. */
 export const promoteChanges = (sqlite, changes) =>

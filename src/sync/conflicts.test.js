@@ -177,7 +177,7 @@ test('after 30 days a deleted item and its overwritten versions leave the phoneâ
     world.advance(days * DAY_MS);
     await world.purge();
     await b.sync();
-    return b.disk.exec('VACUUM').serialize().includes('Secret');
+    return b.disk.holds('Secret');
   };
   assert.deepEqual([await purgeAfter(29), b.item(id).deleted], [true, true]);
   assert.deepEqual([await purgeAfter(2), b.item(id)], [false, undefined]);

@@ -41,8 +41,8 @@ test('a removed member loses the space, its items and other people’s activity'
   );
 });
 
-const killedAt = (step) => async (member) => {
-  member.power.cutWhen((name) => name === step);
+const killedWhen = (isDue) => async (member) => {
+  member.power.cutWhen((step) => isDue(step, member.shown));
   await assert.rejects(member.sync());
   await member.launch();
 };
@@ -55,8 +55,8 @@ async function beRefused(member, id) {
 for (const [name, meanwhile] of [
   ['was refused', beRefused],
   ['pulled', (member) => member.sync()],
-  ['was killed between the cursor and the rows', killedAt('after setItem')],
-  ['was killed between the rows and the old cursor', killedAt('before removeItem')],
+  ['was killed between the cursor and the rows', killedWhen((step) => step === 'after setItem')],
+  ['was killed just after the rows', killedWhen((_, shown) => shown.items.size === 0)],
 ]) {
   test(`every item returns to a member who was removed, ${name}, and was invited again`, async () => {
     const { world, a, member, id, familyId, spaceId } = await family();
@@ -82,6 +82,14 @@ for (const watched of [true, false]) {
     await a.editItem(id, { spaceId });
     await syncAll(a, b, member);
     for (const phone of [a, b, member]) assert.equal(phone.item(id).spaceId, spaceId);
+
+    const replies = tapReplies(member);
+    await member.reinstall();
+    await member.sync();
+    assert.deepEqual(
+      replies.flatMap((text) => JSON.parse(text).removed),
+      [],
+    );
   });
 }
 

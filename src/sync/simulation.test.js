@@ -9,11 +9,12 @@ const MUST_OCCUR = [
   'item 410',
   'space 409',
   'restore',
+  'commits undone',
   'fault late',
   'fault doubled',
 ];
 
-test(`every promise holds through ${SEEDS} seeded runs of faults, kills and wrong clocks`, async () => {
+test(`every promise holds through ${SEEDS} seeded runs of faults, kills, power cuts and wrong clocks`, async () => {
   const counts = {};
   for (let seed = 1; seed <= SEEDS; seed++) await simulate(seed, counts);
   assert.deepEqual(

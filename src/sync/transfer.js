@@ -1,4 +1,4 @@
-import { readOldestChanges } from '../db/queue.js';
+import { isNewest, PUSH_SIZE, readOldestChanges } from '../db/queue.js';
 import { applyAnswers } from './applyAnswers.js';
 import { applyPage } from './applyPage.js';
 
@@ -17,9 +17,6 @@ async function timed(now, call) {
   return { reply, learnOffset };
 }
 
-// A long queue starts with a short push, so that the server has work while the next one is packed.
-const FIRST_PUSH = 500;
-
 const letRequestLeave = () => new Promise((resolve) => setTimeout(resolve, 0));
 
 const AS_SENT = { status: 200 };
@@ -29,7 +26,7 @@ const wentInAsSent = ({ status, record }) => status === 200 && !record;
 async function fileAccepted(store) {
   const limit = store.state().acceptedCount;
   if (!limit) return;
-  await store.commit(async (draft) => {
+  async function file(draft) {
     const changes = await readOldestChanges(draft.sqlite, { limit });
     await applyAnswers(
       draft,
@@ -37,7 +34,8 @@ async function fileAccepted(store) {
       changes.map(() => AS_SENT),
     );
     draft.state.acceptedCount = 0;
-  });
+  }
+  await store.commit(file, { repeatable: () => true });
 }
 
 /** Sends the queue, oldest first, until it is empty. */
@@ -50,14 +48,14 @@ export async function pushQueue({ store, api, cursor, now, onNotice, onSent }) {
 
   // With a long queue, the phone files the last push and packs the next while the server works on this one.
   async function workAhead(changes) {
-    if (changes.length < FIRST_PUSH && !store.state().acceptedCount) return null;
+    if (changes.length < PUSH_SIZE && !store.state().acceptedCount) return null;
     await letRequestLeave();
     await fileAccepted(store);
     return pack({ after: changes.at(-1) });
   }
 
   await fileAccepted(store);
-  let batch = await pack({ limit: FIRST_PUSH });
+  let batch = await pack();
   while (batch) {
     const { changes, send } = batch;
     const answered = timed(now, send);
@@ -66,16 +64,20 @@ export async function pushQueue({ store, api, cursor, now, onNotice, onSent }) {
     const next = await packed;
     const { reply, learnOffset } = await answered;
 
-    // The next push lets the server forget these ids, so their answers must be on disk before it leaves.
-    const notices = await store.commit((draft) => {
+    function takeAnswers(draft) {
       learnOffset(draft);
       if (!next || !reply.results.every(wentInAsSent)) return applyAnswers(draft, changes, reply.results);
       draft.state.acceptedCount = changes.length;
       return [];
-    });
+    }
+    // The next push lets the server forget these ids, so their answers must be on disk before it leaves.
+    // If no change follows them, the commit that adds one sees to that.
+    let isDone = false;
+    const repeatable = async (sqlite) => (isDone = await isNewest(sqlite, changes.at(-1)));
+    const notices = await store.commit(takeAnswers, { repeatable });
     for (const notice of notices) onNotice(notice);
     onSent(changes);
-    batch = next ?? (await pack());
+    batch = isDone ? null : (next ?? (await pack()));
   }
 }
 
@@ -87,11 +89,12 @@ export async function pullPages({ api, cursor, now, onReceived }) {
     const { reply: page, learnOffset } = await coming;
     // The next page travels while this one is written.
     coming = page.more ? askFrom(page.cursor) : null;
-    const written = cursor.commitWith(page.cursor, async (draft) => {
+    async function takePage(draft) {
       learnOffset(draft);
       await applyPage(draft, page);
       if (!page.more) Object.assign(draft.state, { synced: true, lastSyncedAt: now() });
-    });
+    }
+    const written = cursor.commitWith(page.cursor, takePage, { repeatable: true });
     await Promise.allSettled([written, coming]);
     await written;
     onReceived(page);

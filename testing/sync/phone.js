@@ -1,11 +1,10 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import Database from 'better-sqlite3';
 import { createRequest } from '../../src/api/request.js';
 import { syncCalls } from '../../src/api/sync.js';
 import { readActivity } from '../../src/db/activity.js';
 import { openLocalStore } from '../../src/db/localStore.js';
 import { createSyncEngine } from '../../src/sync/engine.js';
-import { openNodeSqlite } from '../nodeSqlite.js';
+import { Disk } from './disk.js';
 import { createPower } from './power.js';
 import { anActivity, anItem, aSpace } from './records.js';
 import { createScreen, memoryStorage } from './screen.js';
@@ -14,7 +13,7 @@ import { createScreen, memoryStorage } from './screen.js';
 export class Phone {
   notices = [];
   clockError = 0;
-  disk = new Database(':memory:');
+  disk = new Disk();
   storage = new Map();
   /** Carries one request. Replace it to lose, delay or repeat things. */
   line = (request) => this.world.deliver(request);
@@ -25,11 +24,10 @@ export class Phone {
 
   /** Also a relaunch: whatever was in memory or not yet committed is gone. */
   async launch() {
-    if (this.disk.inTransaction) this.disk.exec('ROLLBACK');
     const power = createPower();
     const { shown, onCommit } = createScreen();
     const now = () => this.world.now() + this.clockError;
-    const sqlite = power.supply(openNodeSqlite(this.disk), ['execAsync', 'runAsync', 'getFirstAsync']);
+    const sqlite = power.supply(this.disk.connect(), ['execAsync', 'runAsync', 'getFirstAsync']);
     const cursors = power.supply(memoryStorage(this.storage), ['getItem', 'setItem', 'removeItem']);
     const { fetch } = power.supply({ fetch: (url, init) => this.#fetch(url, init) }, ['fetch']);
     const request = createRequest({ baseUrl: '', getToken: () => this.token, fetch });
@@ -56,7 +54,7 @@ export class Phone {
 
   async reinstall() {
     this.disk.close();
-    Object.assign(this, { disk: new Database(':memory:'), storage: new Map() });
+    Object.assign(this, { disk: new Disk(), storage: new Map() });
     await this.launch();
   }
 

@@ -7,6 +7,9 @@ import { deliverChecked, versionsOnServer } from './referee.js';
 
 const FAULT_WEIGHTS = { none: 12, lostRequest: 1, lostReply: 2, late: 2, doubled: 1, portal: 1 };
 
+// About as many as a sync with a push has.
+const SYNC_STEPS = 80;
+
 const canEdit = ({ shown, power }) => shown.ready && !shown.readOnly && !power.dead;
 
 /** While a request or its reply is under way, life goes on. */
@@ -70,6 +73,12 @@ const killedDuring = (event, steps) => async (sim, phone) => {
   await phone.launch();
 };
 
+async function powerCut(sim, phone) {
+  if (sim.random.oneIn(2)) await killedDuring(sync, SYNC_STEPS)(sim, phone);
+  if (phone.disk.cutPower(sim.random.oneOf)) sim.tally('commits undone');
+  await phone.launch();
+}
+
 export async function relaunch(sim, phone) {
   const { shown } = phone;
   await phone.launch();
@@ -119,6 +128,7 @@ async function backUpOrRestore(sim) {
   if (sim.restored) return;
   await sim.world.restore(sim.backup);
   Object.assign(sim, { restored: true, beforeRestore: new Set(sim.phones) });
+  for (const phone of sim.phones) phone.disk.flush();
   sim.statuses.clear();
   sim.tally('restore');
   const withCursor = sim.phones.filter((phone) => phone.shown.ready);
@@ -132,7 +142,8 @@ const EVENTS = {
   edit,
   sync,
   killedEditing: killedDuring(edit, 12),
-  killedSyncing: killedDuring(sync, 70),
+  killedSyncing: killedDuring(sync, SYNC_STEPS),
+  powerCut,
   relaunch,
   signIn,
   signOutAndIn,
@@ -147,6 +158,7 @@ export const EVENT_WEIGHTS = {
   sync: 26,
   killedEditing: 2,
   killedSyncing: 8,
+  powerCut: 4,
   relaunch: 2,
   signIn: 4,
   signOutAndIn: 1,

@@ -25,6 +25,13 @@ function checkPage(stored, userId, page) {
     page.templates.every(({ ownerId }) => ownerId === userId),
     'a pull leaked a template',
   );
+  for (const { id, spaceId } of page.removed) {
+    assert.notEqual(
+      stored.items.get(id)?.spaceId,
+      spaceId,
+      'a pull removed an item from the space that it is in',
+    );
+  }
 }
 
 function checkWrites(before, after, userId) {
