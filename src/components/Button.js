@@ -1,13 +1,14 @@
 import { ActivityIndicator } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { makeStyles, RADIUS, SPACE, useTheme } from '../theme/index.js';
+import { BAR_TEXT_SCALE } from '../utils/useLargeText.js';
 import AppText from './AppText.js';
 import Icon from './Icon';
 import Tappable from './Tappable.js';
 
 const TONES = { primary: 'onBrand', secondary: 'brand', plain: 'brand', danger: 'onExpired' };
 
-export default function Button({ label, icon, kind = 'primary', busy, disabled, style, ...props }) {
+export default function Button({ label, icon, kind = 'primary', busy, disabled, inBar, style, ...props }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const color = useTheme()[TONES[kind]];
@@ -20,7 +21,12 @@ export default function Button({ label, icon, kind = 'primary', busy, disabled, 
     >
       {busy && <ActivityIndicator color={color} aria-label={t('common.loading')} />}
       {icon && !busy && <Icon name={icon} size={20} color={color} />}
-      <AppText variant={kind === 'plain' ? 'label' : 'strong'} tone={TONES[kind]} style={styles.label}>
+      <AppText
+        variant={kind === 'plain' ? 'label' : 'strong'}
+        tone={TONES[kind]}
+        maxFontSizeMultiplier={inBar ? BAR_TEXT_SCALE : undefined}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Tappable>

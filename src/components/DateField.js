@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { readDate } from '../domain/dateInput.js';
 import { isRealDay, shiftDays, shiftMonths } from '../domain/days.js';
+import { LIMITS } from '../domain/limits.js';
 import { formatDay, formatDistance, formatShortDay, locale } from '../i18n/format.js';
 import { selectToday } from '../redux/selectors.js';
-import { makeStyles, SPACE } from '../theme/index.js';
+import { SPACE } from '../theme/index.js';
 import AppText from './AppText.js';
 import Chip from './Chip.js';
 import DayPickerButton from './DayPickerButton';
@@ -23,10 +24,10 @@ const SHORTCUTS = [
 /** `value` is text for `readDate`: what was typed, or the ISO day that a chip or the picker chose. */
 export default function DateField({ label, value, onChange, error, ...input }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const today = useSelector(selectToday);
   const [typed, setTyped] = useState(null);
-  const { date, options } = readDate(value, { today, locale });
+  const { date, problem, options } = readDate(value, { today, locale });
+  const tone = !date ? 'muted' : date < today ? 'expired' : 'brand';
 
   function type(text) {
     setTyped(text);
@@ -47,12 +48,13 @@ export default function DateField({ label, value, onChange, error, ...input }) {
         right={<DayPickerButton label={t('form.date.pick')} day={date} onPick={onChange} />}
         {...input}
       />
-      {date && (
-        <AppText variant="label" tone={date < today ? 'expired' : 'brand'} aria-live="polite">
-          {t('form.date.echo', { day: formatDay(date), distance: formatDistance(date, today) })}
+      {!error && (
+        <AppText variant={date ? 'label' : 'body'} tone={tone} aria-live="polite">
+          {date
+            ? t('form.date.echo', { day: formatDay(date), distance: formatDistance(date, today) })
+            : t(`form.date.unread.${problem}`, LIMITS)}
         </AppText>
       )}
-      {options && !error && <AppText variant="label">{t('form.date.which')}</AppText>}
       <View style={styles.chips}>
         {options
           ? options.map((day) => <Chip key={day} label={formatDay(day)} onPress={() => onChange(day)} />)
@@ -69,7 +71,7 @@ export default function DateField({ label, value, onChange, error, ...input }) {
   );
 }
 
-const useStyles = makeStyles(() => ({
-  field: { gap: SPACE.sm },
+const styles = StyleSheet.create({
+  field: { gap: SPACE.xs },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
-}));
+});

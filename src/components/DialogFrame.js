@@ -1,17 +1,18 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../theme/index.js';
 import AppText from './AppText.js';
+import FieldScrollView from './FieldScrollView.js';
 
 export default function DialogFrame({ title, message, children, footer }) {
   return (
     <>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <FieldScrollView contentContainerStyle={styles.content}>
         <AppText variant="heading" role="heading" aria-level={2}>
           {title}
         </AppText>
         {Boolean(message) && <AppText tone="muted">{message}</AppText>}
         {children}
-      </ScrollView>
+      </FieldScrollView>
       {footer && <View style={styles.footer}>{footer}</View>}
     </>
   );

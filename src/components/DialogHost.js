@@ -22,7 +22,11 @@ export default function DialogHost() {
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={() => top.close()} />
         {dialogs.map(({ key, Body, props, close }) => (
-          <View key={key} style={[styles.dialog, key !== top.key && styles.covered]}>
+          <View
+            key={key}
+            onAccessibilityEscape={() => close()}
+            style={[styles.dialog, key !== top.key && styles.covered]}
+          >
             <Body {...props} close={close} />
           </View>
         ))}

@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../theme/index.js';
 import AppText from './AppText.js';
 
-export default function Field({ label, error, hint, children }) {
+export default function Field({ ref, label, error, hint, children }) {
   return (
-    <View style={styles.field}>
+    <View ref={ref} collapsable={false} style={styles.field}>
       {Boolean(label) && <AppText variant="label">{label}</AppText>}
       {children}
       {Boolean(error) && (

@@ -1,74 +1,68 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { LIMITS } from '../domain/limits.js';
 import { withOffset, withTypedOffset } from '../domain/offsets.js';
-import { makeStyles, SPACE } from '../theme/index.js';
+import { SPACE } from '../theme/index.js';
 import Chip from './Chip.js';
+import { present } from './dialogs.js';
 import Field from './Field.js';
-import IconButton from './IconButton.js';
-import TextField from './TextField.js';
+import NumberDialog from './NumberDialog.js';
 
 const PRESETS = [0, 1, 3, 7, 14, 30, 90, 180];
 
 /** Chips for the days before a date on which to remind. `value` is an array of whole days. */
-export default function OffsetsField({ label, value, onChange, error }) {
+export default function OffsetsField({ label, value, onChange, error, hint }) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const [typed, setTyped] = useState(null);
-  const [problem, setProblem] = useState();
+  const [refusal, setRefusal] = useState();
   const shown = [...new Set([...PRESETS, ...value])].sort((a, b) => a - b);
+  const worded = ({ offsets, problem }) => ({
+    value: offsets,
+    error: problem && t(`form.problems.reminderOffsets.${problem}`, LIMITS),
+  });
 
   function apply(result) {
-    setProblem(result.problem);
-    if (result.offsets) onChange(result.offsets);
+    setRefusal(result.error);
+    if (result.value) onChange(result.value);
   }
 
   const toggle = (offset) =>
     apply(
-      value.includes(offset) ? { offsets: value.filter((o) => o !== offset) } : withOffset(value, offset),
+      value.includes(offset)
+        ? { value: value.filter((other) => other !== offset) }
+        : worded(withOffset(value, offset)),
     );
 
-  function addTyped() {
-    if (!typed?.trim()) return;
-    const result = withTypedOffset(value, typed);
-    apply(result);
-    if (result.offsets) setTyped(null);
+  async function addOther() {
+    const offsets = await present(NumberDialog, {
+      title: t('form.offsets.otherTitle'),
+      label: t('form.offsets.otherLabel'),
+      confirmLabel: t('form.offsets.add'),
+      inputMode: 'numeric',
+      read: (text) => worded(withTypedOffset(value, text)),
+    });
+    apply({ value: offsets });
   }
 
   return (
     <Field
       label={label}
-      error={problem ? t(`form.problems.reminderOffsets.${problem}`, LIMITS) : error}
-      hint={value.length > 0 ? t('form.offsets.hint', { max: LIMITS.offsets }) : t('form.offsets.none')}
+      error={refusal ?? error}
+      hint={value.length > 0 ? (hint ?? t('form.offsets.hint', LIMITS)) : t('form.offsets.none')}
     >
-      <View style={styles.chips}>
+      <View role="group" aria-label={label} style={styles.chips}>
         {shown.map((offset) => (
           <Chip
             key={offset}
-            label={offset === 0 ? t('form.offsets.onTheDay') : t('form.offsets.days', { count: offset })}
+            label={t('form.offsets.days', { count: offset })}
             selected={value.includes(offset)}
             onPress={() => toggle(offset)}
           />
         ))}
-        {typed === null && <Chip icon="add" label={t('form.offsets.other')} onPress={() => setTyped('')} />}
+        <Chip icon="add" label={t('form.offsets.other')} onPress={addOther} />
       </View>
-      {typed !== null && (
-        <TextField
-          label={t('form.offsets.otherLabel')}
-          value={typed}
-          onChangeText={setTyped}
-          onSubmitEditing={addTyped}
-          onBlur={addTyped}
-          inputMode="numeric"
-          autoFocus
-          right={<IconButton icon="checkmark" label={t('form.offsets.add')} onPress={addTyped} />}
-        />
-      )}
     </Field>
   );
 }
 
-const useStyles = makeStyles(() => ({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
-}));
+const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm } });

@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, SPACE } from '../theme/index.js';
+import FieldScrollView from './FieldScrollView.js';
 import Header from './Header.js';
 import SyncBanner from './SyncBanner.js';
 
@@ -27,13 +28,9 @@ export default function Screen({
         <Header title={title} tone={titleTone} back={back} actions={actions} />
         <SyncBanner quiet={!aboveTabs} />
         {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-            {...scrolling}
-          >
+          <FieldScrollView contentContainerStyle={styles.content} {...scrolling}>
             {children}
-          </ScrollView>
+          </FieldScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}

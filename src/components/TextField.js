@@ -1,18 +1,24 @@
+import { useContext, useRef } from 'react';
 import { TextInput, View } from 'react-native';
 import { useTheme } from '../theme/index.js';
 import Field from './Field.js';
+import { FocusedFieldContext } from './FieldScrollView.js';
 import { useInputStyles } from './inputStyles.js';
 
 export default function TextField({ label, error, hint, right, style, ...props }) {
   const styles = useInputStyles();
   const colors = useTheme();
+  const field = useRef();
+  const reveal = useContext(FocusedFieldContext);
   return (
-    <Field label={label} error={error} hint={hint}>
+    <Field ref={field} label={label} error={error} hint={hint}>
       <View style={[styles.box, Boolean(error) && styles.wrong]}>
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
           placeholderTextColor={colors.muted}
+          onFocus={() => reveal(field.current)}
+          onBlur={() => reveal(null)}
           style={[styles.input, props.multiline && styles.multiline, style]}
           {...props}
         />

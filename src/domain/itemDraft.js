@@ -50,6 +50,9 @@ export function draftOf(known, { spaceIds, defaultSpaceId, defaultOffsets, local
   };
 }
 
+/** What "Add again" starts from. An item that was stepped down to nothing is not bought as nothing. */
+export const repeatOf = (item) => ({ ...item, date: '', quantity: item.quantity || BLANK.quantity });
+
 /** The names of the fields in which two drafts differ. */
 export const touchedIn = (draft, start) =>
   Object.keys(draft).filter((name) => !isSame(draft[name], start[name]));

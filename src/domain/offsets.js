@@ -10,6 +10,12 @@ export function withOffset(current, offset) {
   return offsets.length > LIMITS.offsets ? { problem: 'too_many' } : { offsets };
 }
 
+/** For offsets that have all passed. If there is no room, the furthest gives way. */
+export const withTheDayItself = (passed) => [
+  ...[...passed].sort((a, b) => b - a).slice(1 - LIMITS.offsets),
+  0,
+];
+
 /** `withOffset` for typed days, which can also be 'unreadable'. */
 export function withTypedOffset(current, text) {
   const [, digits] = /^(\d+) ?(?:d|days?)?$/.exec(plainTyping(text)) ?? [];

@@ -64,6 +64,12 @@ export const formatQuantity = (quantity, locale) =>
 
 const decimalsIn = (number) => decimalText(Math.abs(number)).split('.')[1]?.length ?? 0;
 
+/** What one tap adds or takes: tens of grams and millilitres, tenths of a broken amount, or else one. */
+export function stepOf({ quantity, unit }) {
+  if (/^(g|ml)$/i.test(unit)) return 10;
+  return Number.isInteger(quantity) ? 1 : 0.1;
+}
+
 /** Adds as people do on paper (0.3 − 0.1 is 0.2), and stays within the limits. */
 export function stepQuantity(quantity, delta) {
   const decimals = Math.min(Math.max(decimalsIn(quantity), decimalsIn(delta)), 20);

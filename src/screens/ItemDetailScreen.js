@@ -1,17 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import Button from '../components/Button.js';
-import Card from '../components/Card.js';
 import ItemActionBar from '../components/detail/ItemActionBar.js';
+import ItemCalendar from '../components/detail/ItemCalendar.js';
 import ItemFacts from '../components/detail/ItemFacts.js';
 import ItemHistory from '../components/detail/ItemHistory.js';
 import ItemNotice from '../components/detail/ItemNotice.js';
+import ItemReminders from '../components/detail/ItemReminders.js';
 import ItemSummary from '../components/detail/ItemSummary.js';
 import EmptyState from '../components/EmptyState.js';
 import IconButton from '../components/IconButton.js';
-import ItemCalendar from '../components/ItemCalendar.js';
-import ItemReminders from '../components/ItemReminders.js';
-import Row from '../components/Row.js';
 import Screen from '../components/Screen.js';
 import { isActive } from '../domain/status.js';
 import { deleteItems } from '../redux/itemActions.js';
@@ -41,7 +39,9 @@ export default function ItemDetailScreen({ navigation, route }) {
     <Screen
       title={t('detail.title')}
       actions={
-        !item.deleted && <IconButton once icon="trash-outline" label={t('common.delete')} onPress={remove} />
+        !item.deleted && (
+          <IconButton once icon="trash-outline" tone="expired" label={t('common.delete')} onPress={remove} />
+        )
       }
       footer={<ItemActionBar item={item} />}
     >
@@ -55,17 +55,16 @@ export default function ItemDetailScreen({ navigation, route }) {
           onPress={() => navigation.replace('ItemForm', { spaceId, category, location })}
         />
       )}
-      {isActive(item) && <ItemCalendar item={item} />}
       <ItemFacts item={item} />
-      <ItemReminders item={item} />
+      {isActive(item) && <ItemReminders item={item} />}
+      {isActive(item) && <ItemCalendar item={item} />}
       <ItemHistory item={item} />
-      <Card padded={false}>
-        <Row
-          icon="copy-outline"
-          title={t('detail.action.saveTemplate')}
-          onPress={() => navigation.navigate('TemplateForm', { itemId: id })}
-        />
-      </Card>
+      <Button
+        kind="secondary"
+        icon="copy-outline"
+        label={t('detail.action.saveTemplate')}
+        onPress={() => navigation.navigate('TemplateForm', { itemId: id })}
+      />
     </Screen>
   );
 }

@@ -2,15 +2,15 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import Button from '../components/Button.js';
 import Card from '../components/Card.js';
 import DateField from '../components/DateField.js';
 import { choose } from '../components/dialogs.js';
 import EmptyState from '../components/EmptyState.js';
-import IconButton from '../components/IconButton.js';
 import PhotoField from '../components/PhotoField.js';
 import Screen from '../components/Screen.js';
 import TextField from '../components/TextField.js';
-import { editsOf, readItemDraft } from '../domain/itemDraft.js';
+import { editsOf, readItemDraft, repeatOf } from '../domain/itemDraft.js';
 import { createItems, editItem } from '../redux/itemActions.js';
 import { keepPhoto, releasePhoto } from '../redux/photoActions.js';
 import { selectItem, selectTemplates } from '../redux/selectors.js';
@@ -69,7 +69,7 @@ function ItemForm({ navigation, item, known, fromTemplate }) {
       actions={
         !item &&
         templates.length > 0 && (
-          <IconButton icon="copy-outline" label={t('form.add.template')} onPress={applyTemplate} />
+          <Button kind="plain" label={t('form.add.template')} onPress={applyTemplate} inBar />
         )
       }
       form={form}
@@ -82,6 +82,9 @@ function ItemForm({ navigation, item, known, fromTemplate }) {
           {...form.textField('name')}
           placeholder={t('form.placeholders.name')}
           autoFocus={!known.name}
+          returnKeyType="next"
+          onSubmitEditing={() => form.focus('date')}
+          submitBehavior="submit"
         />
         <DateField {...form.input('date')} />
         <NoRemindersNote form={form} />
@@ -117,7 +120,7 @@ export default function ItemFormScreen({ navigation, route }) {
     );
   }
   const known = item ??
-    (earlier && { ...earlier, date: '' }) ??
+    (earlier && repeatOf(earlier)) ??
     template?.defaults ?? { spaceId, category, location };
   return (
     <ItemForm

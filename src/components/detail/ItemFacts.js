@@ -1,76 +1,89 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { formatQuantity } from '../../domain/quantity.js';
 import { isActive } from '../../domain/status.js';
-import { locale } from '../../i18n/format.js';
-import { markUsed, stepItemQuantity } from '../../redux/itemActions.js';
+import { markUsed } from '../../redux/itemActions.js';
 import { selectSpace } from '../../redux/selectors.js';
+import { SPACE, useTheme } from '../../theme/index.js';
 import AppText from '../AppText.js';
 import Banner from '../Banner.js';
 import Card from '../Card.js';
-import Row from '../Row.js';
-import Section from '../Section.js';
-import Stepper from '../Stepper.js';
+import Icon from '../Icon';
+import ItemQuantity, { amountOf } from './ItemQuantity.js';
+
+/** What does not fit beside the label moves under it. */
+function Fact({ icon, field, value, children }) {
+  const { t } = useTranslation();
+  const colors = useTheme();
+  return (
+    <View style={styles.fact}>
+      <View style={styles.label}>
+        <Icon name={icon} size={18} color={colors.brand} />
+        <AppText tone="muted" style={styles.shrinks}>
+          {t(`detail.field.${field}`)}
+        </AppText>
+      </View>
+      {children ?? (
+        <AppText variant={value ? 'label' : 'body'} tone={value ? 'text' : 'muted'} style={styles.shrinks}>
+          {value || t('detail.notSet')}
+        </AppText>
+      )}
+    </View>
+  );
+}
 
 export default function ItemFacts({ item }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const spaceName = useSelector((state) => selectSpace(state, item.spaceId)?.name);
   const active = isActive(item);
-  const amount = `${formatQuantity(item.quantity, locale)} ${item.unit}`.trim();
-  const step = (delta) => () => dispatch(stepItemQuantity(item.id, delta));
-  const facts = [
-    ['spaceId', 'home-outline', spaceName],
-    ['category', 'pricetag-outline', item.category],
-    ['location', 'location-outline', item.location],
-    ['kind', 'hourglass-outline', t(`kind.${item.kind}`)],
-    item.kind === 'renewal' && ['renewalPeriod', 'repeat-outline', t(`period.${item.renewalPeriod}`)],
-    ['priority', 'flag-outline', t(`priority.${item.priority}`)],
-  ].filter(Boolean);
+  const notice = [...item.reminderOffsets]
+    .sort((a, b) => b - a)
+    .map((count) => t('form.offsets.days', { count }));
 
   return (
-    <>
-      <Card padded={false}>
-        <Row
-          icon="layers-outline"
-          title={t('detail.field.quantity')}
-          value={active ? undefined : amount}
-          right={
-            active && (
-              <Stepper
-                label={t('detail.field.quantity')}
-                value={amount}
-                onLess={item.quantity > 0 ? step(-1) : undefined}
-                onMore={step(1)}
-              />
-            )
-          }
+    <Card style={styles.card}>
+      <Fact icon="layers-outline" field="quantity" value={amountOf(item)}>
+        {active ? <ItemQuantity item={item} /> : null}
+      </Fact>
+      {active && item.quantity === 0 && (
+        <Banner
+          tone="brand"
+          message={t('detail.noneLeft')}
+          actionLabel={t('detail.action.markUsed')}
+          onAction={() => dispatch(markUsed([item.id]))}
         />
-        {active && item.quantity === 0 && (
-          <Banner
-            tone="brand"
-            message={t('detail.noneLeft')}
-            actionLabel={t('detail.action.markUsed')}
-            onAction={() => dispatch(markUsed([item.id]))}
-            style={{ borderRadius: 0 }}
-          />
-        )}
-        {facts.map(([field, icon, value]) => (
-          <Row
-            key={field}
-            icon={icon}
-            title={t(`detail.field.${field}`)}
-            value={value || t('detail.notSet')}
-          />
-        ))}
-      </Card>
-      {item.notes !== '' && (
-        <Section title={t('detail.field.notes')}>
-          <Card>
-            <AppText selectable>{item.notes}</AppText>
-          </Card>
-        </Section>
       )}
-    </>
+      <Fact icon="home-outline" field="spaceId" value={spaceName} />
+      <Fact icon="location-outline" field="location" value={item.location} />
+      <Fact icon="pricetag-outline" field="category" value={item.category} />
+      <Fact icon="hourglass-outline" field="kind" value={t(`kind.${item.kind}`)} />
+      {item.kind === 'renewal' && (
+        <Fact icon="repeat-outline" field="renewalPeriod" value={t(`period.${item.renewalPeriod}`)} />
+      )}
+      <Fact icon="flag-outline" field="priority" value={t(`priority.${item.priority}`)} />
+      <Fact icon="notifications-outline" field="notice" value={notice.join(' · ')} />
+      {item.notes !== '' && (
+        <Fact icon="document-text-outline" field="notes">
+          <AppText selectable style={styles.notes}>
+            {item.notes}
+          </AppText>
+        </Fact>
+      )}
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: SPACE.sm },
+  fact: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.md,
+  },
+  label: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: SPACE.md, minHeight: 36 },
+  shrinks: { flexShrink: 1 },
+  notes: { width: '100%', paddingBottom: SPACE.sm },
+});

@@ -5,6 +5,7 @@ import { isActive } from '../../domain/status.js';
 import { formatDay, formatDistance } from '../../i18n/format.js';
 import { selectStatusOn, selectToday } from '../../redux/selectors.js';
 import { SPACE, STATUS_TONES } from '../../theme/index.js';
+import { useLargeText } from '../../utils/useLargeText.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
 import ItemPhoto from '../ItemPhoto.js';
@@ -15,11 +16,12 @@ export default function ItemSummary({ item }) {
   const { t } = useTranslation();
   const today = useSelector(selectToday);
   const status = useSelector(selectStatusOn)(item.date);
+  const stacked = useLargeText();
   const active = isActive(item);
   const wording = status === 'expired' ? `${item.kind}Past` : item.kind;
   return (
     <Card>
-      <View style={styles.top}>
+      <View style={[styles.top, !stacked && styles.sideBySide]}>
         <ItemPhoto item={item} size={72} />
         <View style={styles.words}>
           <AppText variant="title" role="heading" aria-level={2}>
@@ -42,7 +44,8 @@ export default function ItemSummary({ item }) {
 }
 
 const styles = StyleSheet.create({
-  top: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg },
-  words: { flex: 1, gap: SPACE.xs },
+  top: { gap: SPACE.lg },
+  sideBySide: { flexDirection: 'row', alignItems: 'center' },
+  words: { flexShrink: 1, gap: SPACE.xs },
   dates: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.sm },
 });

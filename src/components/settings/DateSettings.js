@@ -21,6 +21,7 @@ export default function DateSettings() {
   const settings = useSelector(selectSettings);
   const field = (name) => ({
     label: t(`settings.${name}`),
+    hint: t(`settings.hints.${name}`, LIMITS),
     value: settings[name],
     onChange: (value) => dispatch(changeSettings({ [name]: value })),
   });

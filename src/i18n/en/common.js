@@ -12,8 +12,6 @@ export default {
     retry: 'Try again',
     loading: 'Loading',
     remove: 'Remove {{name}}',
-    less: 'Decrease {{name}}',
-    more: 'Increase {{name}}',
     needsConnection: 'Needs a connection',
     disclaimer:
       'Expiry Tracker gives no medical, safety, legal or professional advice. Always verify dates and AI suggestions yourself.',

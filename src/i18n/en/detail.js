@@ -14,6 +14,13 @@ export default {
   behind: '{{count}} renewals behind',
   catchUp: 'Catch up',
   noneLeft: 'None left. Is it all used?',
+  quantity: {
+    less: 'Decrease quantity',
+    more: 'Increase quantity',
+    change: '{{amount}}, change quantity',
+    ask: 'How much is left?',
+    inUnit: 'Quantity, in {{unit}}',
+  },
   notSet: 'Not set',
   field: {
     name: 'Name',
@@ -28,6 +35,7 @@ export default {
     priority: 'Priority',
     notes: 'Notes',
     reminderOffsets: 'Reminders, in days before',
+    notice: 'Advance notice',
     photoHandle: 'Photo',
   },
   action: {

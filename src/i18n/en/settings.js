@@ -5,6 +5,11 @@ export default {
   days_other: '{{count}} days',
   defaultOffsets: 'Default reminders',
   reminderHour: 'Reminder hour',
+  hints: {
+    soonWindowDays: 'Items due within it show as expiring soon.',
+    reminderHour: 'A day’s reminders arrive together at this time.',
+    defaultOffsets: 'New items start with these. Up to {{offsets}}.',
+  },
   plan: 'Plan',
   spaces: 'Spaces & Family',
   templates: 'Templates',

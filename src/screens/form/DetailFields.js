@@ -1,27 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import OffsetsField from '../../components/OffsetsField.js';
 import SelectField from '../../components/SelectField.js';
 import TextField from '../../components/TextField.js';
 import { PRIORITIES } from '../../domain/choices.js';
-import { makeStyles, SPACE } from '../../theme/index.js';
 import { categoryIcon } from '../../utils/icons.js';
+import AmountFields from './AmountFields.js';
 import LabelField from './LabelField.js';
-
-const UNITS = ['pcs', 'packs', 'g', 'kg', 'ml', 'l', 'oz', 'lb', 'tablets', 'capsules'];
 
 /** The optional fields that an item and a template share. */
 export default function DetailFields({ form }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { draft, labels } = form;
   const [unfolded, setUnfolded] = useState(false);
   if (!unfolded && (draft.notes !== '' || draft.priority !== 'normal')) setUnfolded(true);
 
-  const units = [...new Set(['', ...UNITS, ...labels.units, draft.unit])];
   const spaceOptions = form.spaces.map(({ id, name }) => ({ value: id, label: name }));
   if (draft.spaceId && !spaceOptions.some(({ value }) => value === draft.spaceId)) {
     spaceOptions.unshift({ value: draft.spaceId, label: '' });
@@ -42,17 +37,7 @@ export default function DetailFields({ form }) {
           known={labels.locations}
           placeholder={t('form.placeholders.location')}
         />
-        <View style={styles.pair}>
-          <View style={styles.half}>
-            <TextField {...form.textField('quantity')} inputMode="decimal" selectTextOnFocus />
-          </View>
-          <View style={styles.half}>
-            <SelectField
-              {...form.field('unit')}
-              options={units.map((value) => ({ value, label: value || t('form.units.none') }))}
-            />
-          </View>
-        </View>
+        <AmountFields form={form} />
       </Card>
       <Card>
         <OffsetsField {...form.field('reminderOffsets')} />
@@ -71,8 +56,3 @@ export default function DetailFields({ form }) {
     </>
   );
 }
-
-const useStyles = makeStyles(() => ({
-  pair: { flexDirection: 'row', gap: SPACE.md },
-  half: { flex: 1, minWidth: 0 },
-}));

@@ -1,13 +1,12 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Chip from '../../components/Chip.js';
 import TextField from '../../components/TextField.js';
 import { fold } from '../../domain/labels.js';
 import { suggestLabels } from '../../domain/suggestions.js';
-import { makeStyles, SPACE } from '../../theme/index.js';
+import { SPACE } from '../../theme/index.js';
 
 /** Free text over a strip of the `known` labels that match it. */
 export default function LabelField({ known, iconOf, value, onChange, ...input }) {
-  const styles = useStyles();
   const suggestions = suggestLabels(value, known);
   return (
     <View style={styles.field}>
@@ -38,8 +37,8 @@ export default function LabelField({ known, iconOf, value, onChange, ...input })
   );
 }
 
-const useStyles = makeStyles(() => ({
+const styles = StyleSheet.create({
   field: { gap: SPACE.xs },
   toCardEdges: { marginHorizontal: -SPACE.lg },
   strip: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
-}));
+});

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import Banner from '../../components/Banner.js';
 import { readDate } from '../../domain/dateInput.js';
-import { LIMITS } from '../../domain/limits.js';
+import { withTheDayItself } from '../../domain/offsets.js';
 import { canRemindOnTheDay, remindersOf } from '../../domain/reminders.js';
 import { locale } from '../../i18n/format.js';
 import { selectSettings, selectTimeZone, selectToday } from '../../redux/selectors.js';
@@ -19,11 +19,9 @@ export default function NoRemindersNote({ form }) {
   if (!date || draft.reminderOffsets.length === 0) return null;
   if (remindersOf({ ...draft, date, state: 'active' }, when).length > 0) return null;
 
-  // With five already, the furthest one makes room: it has passed like the others.
-  const nearest = [...draft.reminderOffsets].sort((a, b) => b - a).slice(1 - LIMITS.offsets);
   const offer = canRemindOnTheDay(date, when) && {
     actionLabel: t('form.offsets.remindOnTheDay'),
-    onAction: () => form.change({ reminderOffsets: [...nearest, 0] }),
+    onAction: () => form.change({ reminderOffsets: withTheDayItself(draft.reminderOffsets) }),
   };
   return <Banner icon="notifications-off-outline" message={t('form.offsets.noneLeft')} {...offer} />;
 }

@@ -64,11 +64,13 @@ export default function useDraft({ known, read, item, extra }) {
     setProblems((shown) => Object.fromEntries(Object.entries(shown).filter(([name]) => !(name in changes))));
   }
 
+  const focus = (name) => inputs.current[name]?.focus();
+
   /** The fields to save, or undefined after showing what is wrong. */
   function validate() {
     const { fields, problems: found = {} } = read(draft, { today, locale, spaceIds, ...labels });
     setProblems(found);
-    inputs.current[Object.keys(found)[0]]?.focus();
+    focus(Object.keys(found)[0]);
     return fields;
   }
 
@@ -102,6 +104,7 @@ export default function useDraft({ known, read, item, extra }) {
     change,
     prefilled,
     validate,
+    focus,
     field,
     input,
     textField,

@@ -2,16 +2,17 @@ import { getCalendars } from 'expo-localization';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { partsOf, shiftMonths, toLocalDate } from '../domain/days.js';
-import { firstOfMonth, weeksOf } from '../domain/monthGrid.js';
-import { formatDay, formatMonth } from '../i18n/format.js';
-import { makeStyles, SPACE, TOUCH, useTheme } from '../theme/index.js';
-import AppText from './AppText.js';
-import Card from './Card.js';
-import Icon from './Icon';
-import IconButton from './IconButton.js';
-import Tappable from './Tappable.js';
-import { useReminderControls } from './useReminderControls.js';
+import { partsOf, shiftMonths, toLocalDate } from '../../domain/days.js';
+import { firstOfMonth, weeksOf } from '../../domain/monthGrid.js';
+import { formatDay, formatMonth } from '../../i18n/format.js';
+import { makeStyles, SPACE, TOUCH, useTheme } from '../../theme/index.js';
+import { BAR_TEXT_SCALE } from '../../utils/useLargeText.js';
+import AppText from '../AppText.js';
+import Card from '../Card.js';
+import Icon from '../Icon';
+import IconButton from '../IconButton.js';
+import Tappable from '../Tappable.js';
+import { useReminderControls } from '../useReminderControls.js';
 
 const MARKS = ['today', 'due', 'reminder'];
 
@@ -42,7 +43,7 @@ function Month({ item }) {
         aria-label={[formatDay(day), ...marks.map(nameOf)].join(', ')}
       >
         <View style={[styles.day, [...marks].reverse().map((mark) => styles[mark])]}>
-          <AppText maxFontSizeMultiplier={1.4} tone={marks.includes('due') ? 'onBrand' : 'text'}>
+          <AppText maxFontSizeMultiplier={BAR_TEXT_SCALE} tone={marks.includes('due') ? 'onBrand' : 'text'}>
             {partsOf(day)[2]}
           </AppText>
         </View>
@@ -59,7 +60,7 @@ function Month({ item }) {
           label={t('reminders.calendar.previous')}
           onPress={() => setMonth(shiftMonths(month, -1))}
         />
-        <AppText variant="strong" aria-live="polite">
+        <AppText variant="strong" maxFontSizeMultiplier={BAR_TEXT_SCALE} aria-live="polite">
           {formatMonth(month)}
         </AppText>
         <IconButton
@@ -70,7 +71,7 @@ function Month({ item }) {
       </View>
       <View style={styles.week} aria-hidden>
         {weeks[1].map((day) => (
-          <AppText key={day} variant="meta" tone="muted" numberOfLines={1} style={styles.weekday}>
+          <AppText key={day} variant="meta" tone="muted" maxFontSizeMultiplier={1} style={styles.weekday}>
             {weekdays[toLocalDate(day).getDay()]}
           </AppText>
         ))}

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useSelector } from 'react-redux';
-import { hasDatesAhead } from '../domain/calendarEvents.js';
-import { formatDay, formatTime } from '../i18n/format.js';
-import { selectActiveItems } from '../redux/selectors.js';
-import { addToCalendar, sendTestReminder } from '../redux/slices/remindersSlice.js';
-import AppText from './AppText.js';
-import Card from './Card.js';
-import Row from './Row.js';
-import { useReminderControls } from './useReminderControls.js';
+import { hasDatesAhead } from '../../domain/calendarEvents.js';
+import { formatDay, formatTime } from '../../i18n/format.js';
+import { selectActiveItems } from '../../redux/selectors.js';
+import { addToCalendar, sendTestReminder } from '../../redux/slices/remindersSlice.js';
+import AppText from '../AppText.js';
+import Card from '../Card.js';
+import Row from '../Row.js';
+import { useReminderControls } from '../useReminderControls.js';
 
 export default function ReminderStatus() {
   const { t } = useTranslation();
@@ -54,12 +54,14 @@ export default function ReminderStatus() {
         )}
         {isOn && (
           <Row
+            acts
             icon="paper-plane-outline"
             title={t('reminders.status.test')}
             onPress={() => attempt(sendTestReminder(), t('reminders.status.testSent'))}
           />
         )}
         <Row
+          acts
           icon="calendar-outline"
           title={t('reminders.status.addAll')}
           subtitle={t('reminders.status.addAllHint')}

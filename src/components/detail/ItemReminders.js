@@ -1,20 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasDatesAhead } from '../domain/calendarEvents.js';
-import { LIMITS } from '../domain/limits.js';
-import { canRemindOnTheDay } from '../domain/reminders.js';
-import { canRenew } from '../domain/renewal.js';
-import { isActive } from '../domain/status.js';
-import { formatDay, formatTime } from '../i18n/format.js';
-import { editItem } from '../redux/itemActions.js';
-import { addToCalendar, snoozeItem, unsnoozeItem } from '../redux/slices/remindersSlice.js';
-import AppText from './AppText.js';
-import Button from './Button.js';
-import Card from './Card.js';
-import ReminderBanner from './ReminderBanner.js';
-import Row from './Row.js';
-import Section from './Section.js';
-import { useReminderControls } from './useReminderControls.js';
+import { hasDatesAhead } from '../../domain/calendarEvents.js';
+import { shiftDays } from '../../domain/days.js';
+import { LIMITS } from '../../domain/limits.js';
+import { withTheDayItself } from '../../domain/offsets.js';
+import { canRemindOnTheDay } from '../../domain/reminders.js';
+import { canRenew } from '../../domain/renewal.js';
+import { formatDay, formatTime } from '../../i18n/format.js';
+import { editItem } from '../../redux/itemActions.js';
+import { addToCalendar, snoozeItem, unsnoozeItem } from '../../redux/slices/remindersSlice.js';
+import AppText from '../AppText.js';
+import Button from '../Button.js';
+import Card from '../Card.js';
+import ReminderBanner from '../ReminderBanner.js';
+import Row from '../Row.js';
+import Section from '../Section.js';
+import { useReminderControls } from '../useReminderControls.js';
 
 const FIRST_SHOWN = LIMITS.offsets + 1;
 
@@ -31,16 +32,12 @@ export default function ItemReminders({ item }) {
   const { t } = useTranslation();
   const { when, comingOf, attempt } = useReminderControls();
   const [showsAll, setShowsAll] = useState(false);
-  if (!isActive(item)) return null;
 
   const coming = comingOf(item);
   const shown = showsAll ? coming : coming.slice(0, FIRST_SHOWN);
   const isSnoozed = coming.some(({ offset }) => offset === null);
-  // With no room for another offset, the furthest one gives way: it has passed.
-  const withTheDay = [...item.reminderOffsets]
-    .sort((a, b) => a - b)
-    .slice(0, LIMITS.offsets - 1)
-    .concat(0);
+  const tomorrow = shiftDays(when.today, 1);
+  const offersSnooze = isSnoozed || !coming.some(({ day }) => day === tomorrow);
 
   return (
     <Section title={t('reminders.title')}>
@@ -64,21 +61,33 @@ export default function ItemReminders({ item }) {
             onPress={() => setShowsAll(true)}
           />
         )}
-        {coming.length === 0 && <Row icon="notifications-off-outline" title={t('reminders.item.none')} />}
-        {coming.length === 0 && canRemindOnTheDay(item.date, when) && (
+        {coming.length === 0 && (
           <Row
-            icon="add-outline"
-            title={t('reminders.item.remindOnTheDay', { day: formatDay(item.date) })}
-            onPress={() => attempt(editItem(item.id, { reminderOffsets: withTheDay }))}
+            icon="notifications-off-outline"
+            title={t(item.reminderOffsets.length > 0 ? 'reminders.item.noneLeft' : 'reminders.item.none')}
           />
         )}
-        <Row
-          icon="alarm-outline"
-          title={t(isSnoozed ? 'reminders.item.cancelSnooze' : 'reminders.action.snooze')}
-          onPress={() => attempt(isSnoozed ? unsnoozeItem(item) : snoozeItem(item))}
-        />
+        {coming.length === 0 && canRemindOnTheDay(item.date, when) && (
+          <Row
+            acts
+            icon="add-outline"
+            title={t('reminders.item.remindOnTheDay', { day: formatDay(item.date) })}
+            onPress={() =>
+              attempt(editItem(item.id, { reminderOffsets: withTheDayItself(item.reminderOffsets) }))
+            }
+          />
+        )}
+        {offersSnooze && (
+          <Row
+            acts
+            icon="alarm-outline"
+            title={t(isSnoozed ? 'reminders.item.cancelSnooze' : 'reminders.action.snooze')}
+            onPress={() => attempt(isSnoozed ? unsnoozeItem(item) : snoozeItem(item))}
+          />
+        )}
         {hasDatesAhead(item, when.today) && (
           <Row
+            acts
             icon="calendar-outline"
             title={t('reminders.item.addToCalendar')}
             onPress={() => attempt(addToCalendar([item], when.reminderHour))}
