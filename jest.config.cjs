@@ -28,6 +28,7 @@ const projectFor = (platform) => ({
   displayName: platform,
   roots: ['<rootDir>/src', '<rootDir>/testing'],
   testMatch: ['**/*.phone.test.js'],
+  testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.'] : [],
   resolver: '<rootDir>/testing/phone/resolver.cjs',
   transformIgnorePatterns: [
     `/node_modules/(?!${NEED_BABEL.join('|')})`,

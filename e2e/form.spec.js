@@ -1,9 +1,4 @@
-import { expect, expectAccessible, inDays, test } from './support/index.js';
-
-const box = (page, name) => page.getByRole('textbox', { name, exact: true });
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const chip = (page, name) => page.getByRole('checkbox', { name, exact: true });
-const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
+import { box, button, chip, expect, expectAccessible, inDays, select, shown, test } from './support/index.js';
 
 async function openAdd(page, way) {
   await page.getByRole('tab', { name: 'Add' }).click();
@@ -84,6 +79,44 @@ test('an edit keeps a stored unit and joins an existing location', async ({ page
     'items',
     expect.arrayContaining([expect.objectContaining({ ...items[0], location: 'Fridge' })]),
   );
+});
+
+test('Add another keeps the place, and offers a unit of one’s own again', async ({ page, signIn }) => {
+  const owner = await signIn(page);
+  await openAdd(page, /Manual/);
+  await box(page, 'Name').fill('Jam');
+  await page.keyboard.press('Enter');
+  await expect(box(page, 'Date')).toBeFocused();
+  await page.keyboard.type('EXP 03/2040');
+  await expect(shown(page, /^Sat 31 Mar 2040, in /)).toBeVisible();
+  await chip(page, 'Food').click();
+  await box(page, 'Location').fill('Cellar');
+  await select(page, 'Unit').selectOption('Other…');
+  await box(page, 'Your unit').fill(' jars ');
+  await button(page, 'Save').click();
+  await expectOnServer(owner, 'items', [{ name: 'Jam', date: '2040-03-31', unit: 'jars' }]);
+
+  await button(page, 'Add another').click();
+  await expect(box(page, 'Name')).toHaveValue('');
+  await expect(box(page, 'Date')).toHaveValue('');
+  await expect(box(page, 'Category')).toHaveValue('Food');
+  await expect(box(page, 'Location')).toHaveValue('Cellar');
+  await select(page, 'Unit').selectOption('jars');
+  await expect(select(page, 'Unit')).toHaveValue('jars');
+});
+
+test('a keyboard leaves the focused field, its suggestions and Save in sight', async ({ page, signIn }) => {
+  await signIn(page, { items: [{ name: 'Milk', date: inDays(3), location: 'Fridge' }] });
+  await expect(button(page, /^Milk,/)).toBeVisible();
+  await openAdd(page, /Manual/);
+  await box(page, 'Location').click();
+
+  // On a phone, too, the keyboard only takes height from the screen.
+  await page.setViewportSize({ width: 390, height: 420 });
+
+  for (const control of [box(page, 'Location'), chip(page, 'Fridge'), button(page, 'Save')]) {
+    await expect(control).toBeInViewport({ ratio: 0.99 });
+  }
 });
 
 test('a template is made, used and deleted', async ({ page, signIn }) => {

@@ -11,6 +11,8 @@ export async function seedItems(client, items) {
   return records;
 }
 
+export const storedItems = async (client) => (await client.call('GET', '/sync')).body.items;
+
 /** Lets `prepare(client)` work on an account from a device that signs out again, leaving its place free. */
 export async function prepareAccount(server, { name, tier }, prepare) {
   const client = await server.signIn(name, { tier });

@@ -7,7 +7,8 @@ import { WEB_DIR } from './phone.js';
 
 export { expect };
 export { inDays } from '../../testing/inDays.js';
-export { expectAccessible, seedItems, untilReadyOffline } from './actions.js';
+export * from './screen.js';
+export { storedItems, expectAccessible, seedItems, untilReadyOffline } from './actions.js';
 
 /** Every test has a server and a database of its own, and fails on anything that `faults` collects. */
 export const test = base.extend({

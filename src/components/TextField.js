@@ -9,7 +9,7 @@ export default function TextField({ label, error, hint, right, style, ...props }
   const styles = useInputStyles();
   const colors = useTheme();
   const field = useRef();
-  const reveal = useContext(FocusedFieldContext);
+  const follow = useContext(FocusedFieldContext);
   return (
     <Field ref={field} label={label} error={error} hint={hint}>
       <View style={[styles.box, Boolean(error) && styles.wrong]}>
@@ -17,8 +17,8 @@ export default function TextField({ label, error, hint, right, style, ...props }
           aria-label={label}
           aria-invalid={Boolean(error)}
           placeholderTextColor={colors.muted}
-          onFocus={() => reveal(field.current)}
-          onBlur={() => reveal(null)}
+          onFocus={() => follow(field, true)}
+          onBlur={() => follow(field, false)}
           style={[styles.input, props.multiline && styles.multiline, style]}
           {...props}
         />

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { draftOf, editsOf, offsetsFor, readItemDraft, readTemplateDraft, touchedIn } from './itemDraft.js';
-import { withOffset, withTypedOffset } from './offsets.js';
+import { withOffset, withTheDayItself, withTypedOffset } from './offsets.js';
 import { labelsInUse, suggestLabels } from './suggestions.js';
 
 const HOME = '00000000-0000-4000-8000-000000000001';
@@ -104,4 +104,9 @@ test('suggestions put the most used and the best matches first', () => {
   assert.deepEqual(suggestLabels('fri', known), ['Fridge', 'Wine fridge']);
   assert.deepEqual(suggestLabels('creme', known), ['Crème shelf']);
   assert.deepEqual(suggestLabels('Crème shelf', known), known);
+});
+
+test('the day itself joins past offsets, in place of the furthest when there are five', () => {
+  assert.deepEqual(withTheDayItself([1, 7]), [7, 1, 0]);
+  assert.deepEqual(withTheDayItself([1, 3, 90, 7, 30]), [30, 7, 3, 1, 0]);
 });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { holds } from '../../testing/dayRules.js';
-import { formatQuantity, readQuantity, stepQuantity } from './quantity.js';
+import { formatQuantity, readQuantity, stepOf, stepQuantity } from './quantity.js';
 import { itemFieldsSchema } from './records.js';
 
 const LOCALES = ['en-US', 'de-DE', 'fr-FR', 'de-CH', 'en-IN', 'ar-EG', 'fa-IR', 'es-ES'];
@@ -69,4 +69,17 @@ test('stepping is exact and stays within the limits', () => {
   assert.equal(stepQuantity(1.1, -1), 0.1);
   assert.equal(stepQuantity(0.5, -1), 0);
   assert.equal(stepQuantity(1e9, 1), 1e9);
+});
+
+test('a step suits the amount', () => {
+  const amounts = [
+    [6, 'pcs'],
+    [0.3, 'kg'],
+    [500, 'g'],
+    [330, 'mL'],
+  ];
+  assert.deepEqual(
+    amounts.map(([quantity, unit]) => stepOf({ quantity, unit })),
+    [1, 0.1, 10, 10],
+  );
 });

@@ -86,7 +86,7 @@ function ItemForm({ navigation, item, known, fromTemplate }) {
           onSubmitEditing={() => form.focus('date')}
           submitBehavior="submit"
         />
-        <DateField {...form.input('date')} />
+        <DateField {...form.input('date')} autoFocus={Boolean(known.name) && !item} />
         <NoRemindersNote form={form} />
         <KindFields form={form} />
       </Card>

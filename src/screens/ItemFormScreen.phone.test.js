@@ -1,7 +1,8 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
-import { renderApp } from '../../testing/phone/renderApp.js';
+import { Picker } from '@react-native-picker/picker';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { DeviceEventEmitter, KeyboardAvoidingView, Platform } from 'react-native';
+import { press, renderApp } from '../../testing/phone/renderApp.js';
 
 async function pickOnCalendar(date) {
   fireEvent.press(screen.getByRole('button', { name: 'Open calendar' }));
@@ -13,17 +14,51 @@ async function pickOnCalendar(date) {
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Done' })));
 }
 
-test('the day picked on the phone’s calendar is the day that is saved', async () => {
+/** iOS shows its wheel in a dialog, and Android its picker in the form. */
+async function pickOption(field, label) {
+  if (Platform.OS === 'ios') await press(field);
+  const { props } = screen
+    .UNSAFE_getAllByType(Picker)
+    .find((picker) => picker.props.accessibilityLabel === field);
+  const index = props.children.findIndex((option) => option.props.label === label);
+  await act(async () => props.onValueChange(props.children[index].props.value, index));
+  if (Platform.OS === 'ios')
+    await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Done' })));
+}
+
+test('what is chosen in the phone’s own pickers is what is saved', async () => {
   const server = await renderApp();
-  fireEvent.press(await screen.findByRole('tab', { name: 'Add' }));
-  fireEvent.press(await screen.findByText('Manual'));
+  await press('Add an item');
   fireEvent.changeText(await screen.findByLabelText('Name'), 'Passport');
 
   await pickOnCalendar(new Date(2040, 2, 14, 23, 30));
   await screen.findByText(/^Wed 14 Mar 2040, /);
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await press('Renewal', 'radio');
+  await screen.findByLabelText('Renewal period');
+  await pickOption('Renewal period', 'Yearly');
+  await press('Save');
 
   await waitFor(() =>
-    expect(server.records('item')).toMatchObject([{ name: 'Passport', date: '2040-03-14' }]),
+    expect(server.records('item')).toMatchObject([
+      { name: 'Passport', date: '2040-03-14', renewalPeriod: 'yearly' },
+    ]),
   );
+});
+
+test('the keyboard takes its height from the form, Save included', async () => {
+  await renderApp();
+  await press('Add an item');
+  await screen.findByLabelText('Name');
+  const form = screen
+    .UNSAFE_getAllByType(KeyboardAvoidingView)
+    .find((view) => within(view).queryByText('Save'));
+  const [frame] = form.findAll(({ type }) => type === 'View');
+
+  await act(async () => {
+    await frame.props.onLayout({ persist: jest.fn(), nativeEvent: { layout: { y: 47, height: 763 } } });
+    const shows = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
+    DeviceEventEmitter.emit(shows, { endCoordinates: { screenY: 510, height: 334 } });
+  });
+
+  expect(frame).toHaveStyle({ paddingBottom: 300 });
 });

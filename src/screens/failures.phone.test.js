@@ -1,10 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { device } from '../../testing/phone/device.js';
-import { inDays, renderApp } from '../../testing/phone/renderApp.js';
+import { button, inDays, renderApp } from '../../testing/phone/renderApp.js';
 import * as format from '../i18n/format.js';
 
 const HAM = { name: 'Ham', date: inDays(-1) };
-const button = (name) => screen.findByRole('button', { name });
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -1,9 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { inDays, renderApp } from '../../testing/phone/renderApp.js';
-
-async function press(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
+import { screen, waitFor } from '@testing-library/react-native';
+import { inDays, press, renderApp } from '../../testing/phone/renderApp.js';
 
 test('using an item shows in Insights, and its xp and badge reach the server', async () => {
   const server = await renderApp({ items: [{ name: 'Milk', date: inDays(0) }] });

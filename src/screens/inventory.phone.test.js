@@ -1,7 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { inDays, renderApp } from '../../testing/phone/renderApp.js';
+import { button, inDays, renderApp } from '../../testing/phone/renderApp.js';
 
-const button = (name) => screen.findByRole('button', { name });
 const milkRow = () => screen.queryByRole('button', { name: /^Milk,/ });
 
 test.each([

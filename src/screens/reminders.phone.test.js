@@ -1,9 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { phone } from 'expo-notifications';
-import { inDays, renderApp } from '../../testing/phone/renderApp.js';
+import { button, inDays, press, renderApp } from '../../testing/phone/renderApp.js';
 import { toLocalDate } from '../domain/days.js';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const armedTimes = () => phone.armed().map(({ fireAt }) => fireAt);
 const atNine = (days) => toLocalDate(inDays(days)).setHours(9);
 
@@ -29,4 +28,18 @@ test('an item with no reminder left offers the day itself', async () => {
 
   expect(await screen.findByText('On the day')).toBeOnTheScreen();
   await waitFor(() => expect(armedTimes()).toEqual([atNine(2)]));
+});
+
+test('a tap on a notification about two items lists them', async () => {
+  await renderApp({
+    items: ['Milk', 'Ham', 'Rice'].map((name) => ({ name, date: inDays(name === 'Rice' ? 40 : 10) })),
+  });
+  await waitFor(() => expect(armedTimes()).toHaveLength(4));
+
+  await act(async () => phone.tap(phone.armed()[0]));
+
+  await screen.findByRole('heading', { name: 'From your reminder' });
+  expect(await button(/^Milk,/)).toBeOnTheScreen();
+  expect(await button(/^Ham,/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Rice,/ })).toBeNull();
 });

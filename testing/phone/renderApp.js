@@ -12,9 +12,13 @@ for (const file of readdirSync('src/screens', { recursive: true })) {
   if (/Screen\.js$/.test(file)) require(`../../src/screens/${file}`);
 }
 
-export async function signIn() {
-  fireEvent.press(await screen.findByRole('button', { name: 'Sign in with Google' }));
+export const button = (name) => screen.findByRole('button', { name });
+
+export async function press(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
 }
+
+export const signIn = () => press('Sign in with Google');
 
 /** Switches airplane mode. */
 export async function setOnline(online) {

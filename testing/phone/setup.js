@@ -44,16 +44,14 @@ const complaints = [];
 for (const level of ['warn', 'error']) console[level] = (...parts) => complaints.push(format(...parts));
 
 beforeEach(() => {
+  // The whole app runs here on real timers, as on a phone, so React schedules updates itself and tests wait
+  // for what they expect. In an act environment, React would expect a test to drive every update.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   eraseDevice();
   phone.reset();
 });
 
-// The whole app runs here, and its sync, reminders and transitions update the screen on their own time.
-const FROM_THE_APPS_OWN_TIMERS = 'inside a test was not wrapped in act';
-
 afterEach(() => {
-  const seen = complaints
-    .splice(0)
-    .filter((text) => !text.startsWith(FROM_THE_STACK_NAVIGATOR) && !text.includes(FROM_THE_APPS_OWN_TIMERS));
+  const seen = complaints.splice(0).filter((text) => !text.startsWith(FROM_THE_STACK_NAVIGATOR));
   if (seen.length > 0) throw new Error(`The console was not quiet:\n${seen.join('\n\n')}`);
 });

@@ -11,6 +11,8 @@ import Card from '../Card.js';
 import Icon from '../Icon';
 import ItemQuantity, { amountOf } from './ItemQuantity.js';
 
+const ICON = 18;
+
 /** What does not fit beside the label moves under it. */
 function Fact({ icon, field, value, children }) {
   const { t } = useTranslation();
@@ -18,7 +20,7 @@ function Fact({ icon, field, value, children }) {
   return (
     <View style={styles.fact}>
       <View style={styles.label}>
-        <Icon name={icon} size={18} color={colors.brand} />
+        <Icon name={icon} size={ICON} color={colors.brand} />
         <AppText tone="muted" style={styles.shrinks}>
           {t(`detail.field.${field}`)}
         </AppText>
@@ -85,5 +87,5 @@ const styles = StyleSheet.create({
   },
   label: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: SPACE.md, minHeight: 36 },
   shrinks: { flexShrink: 1 },
-  notes: { width: '100%', paddingBottom: SPACE.sm },
+  notes: { width: '100%', paddingLeft: ICON + SPACE.md, paddingBottom: SPACE.sm },
 });

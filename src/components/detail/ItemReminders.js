@@ -37,7 +37,8 @@ export default function ItemReminders({ item }) {
   const shown = showsAll ? coming : coming.slice(0, FIRST_SHOWN);
   const isSnoozed = coming.some(({ offset }) => offset === null);
   const tomorrow = shiftDays(when.today, 1);
-  const offersSnooze = isSnoozed || !coming.some(({ day }) => day === tomorrow);
+  const offersTheDay = coming.length === 0 && canRemindOnTheDay(item.date, when);
+  const coversTomorrow = offersTheDay ? item.date === tomorrow : coming.some(({ day }) => day === tomorrow);
 
   return (
     <Section title={t('reminders.title')}>
@@ -67,7 +68,7 @@ export default function ItemReminders({ item }) {
             title={t(item.reminderOffsets.length > 0 ? 'reminders.item.noneLeft' : 'reminders.item.none')}
           />
         )}
-        {coming.length === 0 && canRemindOnTheDay(item.date, when) && (
+        {offersTheDay && (
           <Row
             acts
             icon="add-outline"
@@ -77,7 +78,7 @@ export default function ItemReminders({ item }) {
             }
           />
         )}
-        {offersSnooze && (
+        {(isSnoozed || !coversTomorrow) && (
           <Row
             acts
             icon="alarm-outline"

@@ -31,6 +31,23 @@ for (const os of ['ios', 'android']) {
       assert.deepEqual(await device.sqlite.getAllAsync('SELECT * FROM reminder_schedule'), []);
     });
 
+    test('stores a row for each item and offset, with the notification that carries it', async () => {
+      const items = [datedItem('Ham', '2027-01-14'), datedItem('Milk', '2027-01-20')];
+      const device = await launched('2027-01-10T12:00Z', items);
+      const [shared, single] = device.phone.armed().map(({ identifier }) => identifier);
+      const rows = await device.sqlite.getAllAsync(
+        'SELECT * FROM reminder_schedule ORDER BY fire_at, item_id',
+      );
+      assert.deepEqual(
+        rows.map((row) => [row.item_id, row.offset_days, minuteOf(row.fire_at), row.notification_id]),
+        [
+          ['Ham', 1, '2027-01-13T09:00Z', shared],
+          ['Milk', 7, '2027-01-13T09:00Z', shared],
+          ['Milk', 1, '2027-01-19T09:00Z', single],
+        ],
+      );
+    });
+
     test('keeps exactly two for offsets [1, 1, 7] through an edit, a sync and a relaunch', async () => {
       const device = await launched('2027-01-10T12:00Z', [
         datedItem('Milk', '2027-01-20', { reminderOffsets: [1, 1, 7] }),
