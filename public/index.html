@@ -37,6 +37,9 @@
         display: flex;
         height: 100%;
       }
+      div:has(> [data-cell]) {
+        reading-flow: source-order;
+      }
       @media (min-width: 600px) {
         html {
           background: var(--surround);

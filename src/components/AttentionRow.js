@@ -8,6 +8,7 @@ import { markUsed, markWasted, renewItems } from '../redux/itemActions.js';
 import { selectToday } from '../redux/selectors.js';
 import { SPACE } from '../theme/index.js';
 import { categoryIcon } from '../utils/icons.js';
+import { useLargeText } from '../utils/useLargeText.js';
 import AppText from './AppText.js';
 import IconAction from './IconAction.js';
 import IconWell from './IconWell.js';
@@ -21,6 +22,7 @@ export default function AttentionRow({ item, onPress }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const today = useSelector(selectToday);
+  const large = useLargeText();
   const { id, name } = item;
   const past = item.date < today;
 
@@ -36,11 +38,11 @@ export default function AttentionRow({ item, onPress }) {
   }
 
   return (
-    <View style={styles.row}>
-      <Tappable onPress={() => onPress(item)} style={styles.body}>
-        <IconWell icon={categoryIcon(item.category)} />
+    <View style={[styles.row, large && styles.wrapping]}>
+      <Tappable onPress={() => onPress(item)} style={[styles.body, large && styles.wholeLine]}>
+        {!large && <IconWell icon={categoryIcon(item.category)} />}
         <View style={styles.words}>
-          <AppText variant="strong" numberOfLines={1}>
+          <AppText variant="strong" numberOfLines={large ? undefined : 1}>
             {name}
           </AppText>
           <AppText variant="meta" tone={past ? 'expired' : 'muted'}>
@@ -65,5 +67,7 @@ export default function AttentionRow({ item, onPress }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingHorizontal: SPACE.md },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: 10 },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  wholeLine: { minWidth: '100%' },
   words: { flex: 1 },
 });

@@ -32,7 +32,7 @@ export default function Chip({ label, selected, icon, removable, role, ...props 
 }
 
 const useStyles = makeStyles((colors) => ({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: 2 },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

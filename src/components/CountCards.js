@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { STATUSES } from '../domain/status.js';
 import { selectCounts } from '../redux/selectors.js';
 import { makeStyles, RADIUS, SHADOW, SPACE, STATUS_TONES, useTheme } from '../theme/index.js';
+import { useLargeText } from '../utils/useLargeText.js';
 import AppText from './AppText.js';
 import Icon from './Icon';
 import Tappable from './Tappable.js';
@@ -15,8 +16,9 @@ export default function CountCards({ onOpen }) {
   const styles = useStyles();
   const colors = useTheme();
   const counts = useSelector(selectCounts);
+  const large = useLargeText();
   return (
-    <View style={styles.cards}>
+    <View style={[styles.cards, !large && styles.sideBySide]}>
       {STATUSES.map((status) => {
         const { text, tint } = STATUS_TONES[status];
         return (
@@ -24,7 +26,7 @@ export default function CountCards({ onOpen }) {
             key={status}
             label={t('home.card', { status: t(`status.${status}`), count: counts[status] })}
             onPress={() => onOpen(status)}
-            style={[styles.card, { backgroundColor: colors[tint] }]}
+            style={[styles.card, large ? styles.line : styles.third, { backgroundColor: colors[tint] }]}
           >
             <Icon name={ICONS[status]} size={20} color={colors[text]} />
             <AppText variant="display" tone={text}>
@@ -41,6 +43,9 @@ export default function CountCards({ onOpen }) {
 }
 
 const useStyles = makeStyles(() => ({
-  cards: { flexDirection: 'row', gap: SPACE.sm },
-  card: { ...SHADOW.card, flex: 1, gap: 2, padding: SPACE.md, borderRadius: RADIUS.card },
+  cards: { gap: SPACE.sm },
+  sideBySide: { flexDirection: 'row' },
+  third: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
+  card: { ...SHADOW.card, padding: SPACE.md, borderRadius: RADIUS.card },
 }));

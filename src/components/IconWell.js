@@ -11,7 +11,7 @@ export default function IconWell({ icon, size = 40, bubble = 0, tone = 'brand' }
       <Icon name={icon} size={Math.round(size * 0.55)} color={useTheme()[tone]} />
       {bubble > 0 && (
         <View style={styles.bubble}>
-          <AppText variant="tag" tone="onExpired" numberOfLines={1}>
+          <AppText variant="tag" tone="onExpired" numberOfLines={1} maxFontSizeMultiplier={1}>
             {bubble}
           </AppText>
         </View>

@@ -1,25 +1,25 @@
-import { StyleSheet, View } from 'react-native';
-import { useTranslation } from 'react-i18next';
-import { RADIUS, SPACE, STATUS_TONES, useTheme } from '../theme/index.js';
+import { statusName } from '../i18n/format.js';
+import { makeStyles, SPACE, STATUS_TONES } from '../theme/index.js';
 import AppText from './AppText.js';
 
 export default function StatusChip({ status }) {
-  const { t } = useTranslation();
-  const { text, tint } = STATUS_TONES[status];
+  const styles = useStyles();
   return (
-    <View style={[styles.chip, { backgroundColor: useTheme()[tint] }]}>
-      <AppText variant="tag" tone={text}>
-        {t(`status.${status}`)}
-      </AppText>
-    </View>
+    <AppText variant="tag" tone={STATUS_TONES[status].text} style={[styles.chip, styles[status]]}>
+      {statusName(status)}
+    </AppText>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((colors) => ({
   chip: {
     alignSelf: 'flex-start',
+    flexShrink: 0,
     paddingHorizontal: SPACE.sm,
     paddingVertical: 2,
-    borderRadius: RADIUS.pill,
+    borderRadius: 10,
   },
-});
+  ...Object.fromEntries(
+    Object.entries(STATUS_TONES).map(([status, { tint }]) => [status, { backgroundColor: colors[tint] }]),
+  ),
+}));

@@ -1,5 +1,6 @@
 import { getLocales } from 'expo-localization';
 import { daysBetween, fromLocalDate, partsOf, toLocalDate } from '../domain/days.js';
+import { remember } from '../domain/remember.js';
 import { t } from './index.js';
 
 /** Decides how typed dates and numbers are read, and how names sort. */
@@ -8,6 +9,8 @@ export const locale = getLocales()[0].languageTag;
 const [MONTHS, SHORT_MONTHS, WEEKDAYS] = ['months', 'shortMonths', 'weekdays'].map((list) =>
   t(`calendar.${list}`).split(' '),
 );
+const YEAR_DAYS = 365.25;
+const MOST_DAYS = 999;
 const NEAR_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
 /** The month is a word, so the date has one reading everywhere. The year is left out when it is `today`'s. */
@@ -24,11 +27,18 @@ export function formatMonth(day) {
   return `${MONTHS[month - 1]} ${year}`;
 }
 
-export function formatDistance(day, today) {
-  const days = daysBetween(today, day);
-  const wording = NEAR_DAYS[days] ?? (days > 0 ? 'ahead' : 'ago');
-  return t(`distance.${wording}`, { days: Math.abs(days) });
-}
+// Every row of a list says these, so each is translated once.
+export const statusName = remember((status) => t(`status.${status}`));
+
+const distanceOf = remember((days) => {
+  const count = Math.abs(days);
+  if (count <= MOST_DAYS)
+    return t(`distance.${NEAR_DAYS[days] ?? (days > 0 ? 'ahead' : 'ago')}`, { days: count });
+  // Rounded down, so that nothing seems to have more time left than it has.
+  return t(days > 0 ? 'distance.yearsAhead' : 'distance.yearsAgo', { years: Math.floor(count / YEAR_DAYS) });
+});
+
+export const formatDistance = (day, today) => distanceOf(daysBetween(today, day));
 
 export const formatTime = (instant) =>
   new Intl.DateTimeFormat(locale, { hour: '2-digit', minute: '2-digit' }).format(instant);

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../components/AppText.js';
@@ -10,9 +11,10 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
   const styles = useStyles();
   const colors = useTheme();
 
-  function open(route, current) {
-    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (!current) navigation.navigate(route.name);
+  // A tap on the current tab goes back to its first screen.
+  function open({ name, state: stack }, current) {
+    if (!current) navigation.navigate(name);
+    else if (stack?.index > 0) navigation.dispatch({ ...StackActions.popToTop(), target: stack.key });
   }
 
   return (
@@ -35,7 +37,7 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
               variant={current ? 'tag' : 'meta'}
               tone={tone}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={1.1}
             >
               {t(titleKey)}
             </AppText>

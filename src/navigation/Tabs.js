@@ -2,8 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import HomeScreen from '../screens/HomeScreen.js';
 import { createStack } from './createStack.js';
 import { later } from './later.js';
+import { inScene } from './Scene.js';
 import TabBar from './TabBar.js';
-import TabScene from './TabScene.js';
 
 const { Navigator, Screen } = createBottomTabNavigator();
 
@@ -23,7 +23,7 @@ const TABS = [
 export default function Tabs() {
   return (
     <Navigator
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenLayout={inScene}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >

@@ -1,24 +1,20 @@
-import { createStackNavigator, TransitionPresets } from '@react-navigation/stack';
-import { Platform } from 'react-native';
+import { useReducedMotion } from '../utils/useReducedMotion.js';
 import { later } from './later.js';
-
-const OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
-const MODAL = Platform.OS === 'web' ? {} : TransitionPresets.ModalSlideFromBottomIOS;
+import { inScene } from './Scene.js';
+import { createStackNavigator, stackOptions } from './stackNavigator';
 
 /** A stack of screens by name. It opens on `First` if there is one, and otherwise on the first name. */
 export function createStack({ First, screens, modals = [] }) {
   const { Navigator, Screen } = createStackNavigator();
   const routes = [...screens, ...modals].map((name) => (
-    <Screen
-      key={name}
-      name={name}
-      component={later(name)}
-      options={modals.includes(name) ? MODAL : undefined}
-    />
+    <Screen key={name} name={name} component={later(name)} />
   ));
+
   return function Stack() {
+    const reducedMotion = useReducedMotion();
+    const optionsOf = ({ route }) => stackOptions({ modal: modals.includes(route.name), reducedMotion });
     return (
-      <Navigator screenOptions={OPTIONS}>
+      <Navigator screenOptions={optionsOf} screenLayout={inScene}>
         {First && <Screen name={First.name} component={First.component} />}
         {routes}
       </Navigator>

@@ -6,7 +6,9 @@ const loaded = createSignal({});
 export async function loadLaterScreens() {
   if (loaded.get().screens) return;
   try {
-    loaded.set({ screens: await import('./laterScreens.js') });
+    const screens = await import('./laterScreens.js');
+    await screens.recallArrangement();
+    loaded.set({ screens });
   } catch (error) {
     loaded.set({ error });
   }

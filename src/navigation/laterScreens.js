@@ -4,6 +4,8 @@ import '@shopify/flash-list';
 import 'react-native-gesture-handler';
 import 'react-native-reanimated';
 
+export { recallArrangement } from '../components/inventory/arrangement.js';
+
 export { default as Add } from '../screens/AddScreen.js';
 export { default as Browse } from '../screens/BrowseScreen.js';
 export { default as Devices } from '../screens/DevicesScreen.js';

@@ -1,5 +1,6 @@
 import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 import { DEFAULT_SETTINGS } from '../domain/choices.js';
+import { nameOrder } from '../domain/order.js';
 import { outlookOf } from '../domain/outlook.js';
 import { countStatuses, isActive, statusReader } from '../domain/status.js';
 import { featuresOf } from '../domain/tiers.js';
@@ -7,7 +8,7 @@ import { locale } from '../i18n/format.js';
 import { t } from '../i18n/index.js';
 
 const derive = createSelectorCreator({ memoize: lruMemoize, argsMemoize: lruMemoize });
-const byName = (a, b) => a.name.localeCompare(b.name, locale, { numeric: true });
+const byName = nameOrder(locale);
 
 export const selectPhase = (state) => state.session.phase;
 export const selectToday = (state) => state.clock.today;

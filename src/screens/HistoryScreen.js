@@ -7,6 +7,7 @@ import Card from '../components/Card.js';
 import Chip from '../components/Chip.js';
 import EmptyState from '../components/EmptyState.js';
 import IconAction from '../components/IconAction.js';
+import ListCell from '../components/inventory/ListCell';
 import SearchBox from '../components/inventory/SearchBox.js';
 import Row from '../components/Row.js';
 import Screen from '../components/Screen.js';
@@ -75,7 +76,7 @@ export default function HistoryScreen({ navigation }) {
   return (
     <Screen title={t('inventory.history')} scroll={false}>
       <View style={styles.line}>
-        <SearchBox value={query} onChange={setQuery} />
+        <SearchBox value={query} onChange={setQuery} items={past} />
       </View>
       <View style={styles.line}>
         {ENDINGS.map((value) => (
@@ -90,6 +91,7 @@ export default function HistoryScreen({ navigation }) {
       <FlashList
         key={ending}
         data={shown}
+        CellRendererComponent={ListCell}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => <PastItem item={item} navigation={navigation} />}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,22 +1,15 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SORTS } from '../../domain/search.js';
+import { SORTS } from '../../domain/order.js';
 import Button from '../Button.js';
 import Choice from '../Choice.js';
 import DialogFrame from '../DialogFrame.js';
+import { arrange, useArrangement } from './arrangement.js';
 
 const GROUPS = ['status', 'space', 'category', 'location'];
 
-export default function ArrangeDialog({ initial, onChange, close }) {
+export default function ArrangeDialog({ close }) {
   const { t } = useTranslation();
-  const [arrangement, setArrangement] = useState(initial);
-  const { sort, reversed, group } = arrangement;
-
-  function change(changes) {
-    const next = { ...arrangement, ...changes };
-    setArrangement(next);
-    onChange(next);
-  }
+  const { sort, reversed, group } = useArrangement();
 
   return (
     <DialogFrame
@@ -27,7 +20,7 @@ export default function ArrangeDialog({ initial, onChange, close }) {
         label={t('inventory.sortBy')}
         value={sort}
         options={SORTS.map((value) => ({ value, label: t(`inventory.sort.${value}`) }))}
-        onChange={(value) => change({ sort: value, reversed: false })}
+        onChange={(value) => arrange({ sort: value, reversed: false })}
       />
       <Choice
         label={t('inventory.order')}
@@ -36,7 +29,7 @@ export default function ArrangeDialog({ initial, onChange, close }) {
           { value: false, label: t(`inventory.forward.${sort}`) },
           { value: true, label: t(`inventory.reversed.${sort}`) },
         ]}
-        onChange={(value) => change({ reversed: value })}
+        onChange={(value) => arrange({ reversed: value })}
       />
       <Choice
         label={t('inventory.groupBy')}
@@ -45,7 +38,7 @@ export default function ArrangeDialog({ initial, onChange, close }) {
           { value: 'none', label: t('inventory.noGroups') },
           ...GROUPS.map((value) => ({ value, label: t(`inventory.facet.${value}`) })),
         ]}
-        onChange={(value) => change({ group: value })}
+        onChange={(value) => arrange({ group: value })}
       />
     </DialogFrame>
   );

@@ -32,7 +32,7 @@ function ChipStrip({ children }) {
 export default function ListControls({ list }) {
   const { t } = useTranslation();
   const valuesOf = useFacets();
-  const { items, matches, query, filters, setFilters, arrangement, arrange } = list;
+  const { items, matches, query, filters, setFilters, arrangement } = list;
   const toggle = (facet, key) => setFilters(toggleFilter(filters, facet, key));
 
   const applied = useMemo(
@@ -52,7 +52,7 @@ export default function ListControls({ list }) {
   return (
     <View>
       <View style={styles.searchLine}>
-        <SearchBox value={query} onChange={list.setQuery} />
+        <SearchBox value={query} onChange={list.setQuery} items={items} />
         <IconButton
           icon={applied.length > 0 ? 'funnel' : 'funnel-outline'}
           label={t('inventory.filter')}
@@ -61,7 +61,7 @@ export default function ListControls({ list }) {
         <IconButton
           icon="swap-vertical-outline"
           label={t('inventory.arrange')}
-          onPress={() => present(ArrangeDialog, { initial: arrangement, onChange: arrange })}
+          onPress={() => present(ArrangeDialog)}
         />
       </View>
       <ChipStrip>

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { prepareSearch } from '../../domain/search.js';
 import { SPACE, useTheme } from '../../theme/index.js';
 import Icon from '../Icon';
 import IconButton from '../IconButton.js';
 import { useInputStyles } from '../inputStyles.js';
 
-export default function SearchBox({ value, onChange }) {
+export default function SearchBox({ value, onChange, items }) {
   const { t } = useTranslation();
   const colors = useTheme();
   const inputStyles = useInputStyles();
@@ -19,6 +20,7 @@ export default function SearchBox({ value, onChange }) {
         placeholderTextColor={colors.muted}
         value={value}
         onChangeText={onChange}
+        onFocus={() => prepareSearch(items)}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

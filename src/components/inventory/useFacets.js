@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { KINDS, PRIORITIES } from '../../domain/choices.js';
 import { isLabelFacet, tallyBy } from '../../domain/facets.js';
-import { textOrder } from '../../domain/search.js';
+import { nameOrder } from '../../domain/order.js';
 import { STATUSES } from '../../domain/status.js';
 import { locale } from '../../i18n/format.js';
 import { selectSpaces, selectStatusOn } from '../../redux/selectors.js';
 
 const FIXED_KEYS = { status: STATUSES, priority: [...PRIORITIES].reverse(), kind: KINDS };
 
+const byName = nameOrder(locale);
 const unlabelledLast = (a, b) => Number(a.key === '') - Number(b.key === '');
 
 /**
@@ -29,7 +30,7 @@ export default function useFacets() {
       if (!isLabelFacet(facet)) return FIXED_KEYS[facet].map((key) => named(key, t(`${facet}.${key}`)));
       return [...tallies.values()]
         .map(({ key, items: [first] }) => named(key, key ? first[facet] : t(`inventory.none.${facet}`)))
-        .sort((a, b) => unlabelledLast(a, b) || textOrder(locale)(a.name, b.name));
+        .sort((a, b) => unlabelledLast(a, b) || byName(a, b));
     },
     [spaces, statusOn, t],
   );

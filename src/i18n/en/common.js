@@ -36,6 +36,8 @@ export default {
     bad_character: 'This holds a character that cannot be saved.',
   },
   distance: {
+    yearsAhead: 'in {{years}} years',
+    yearsAgo: '{{years}} years ago',
     today: 'today',
     tomorrow: 'tomorrow',
     yesterday: 'yesterday',

@@ -1,0 +1,12 @@
+import { createStackNavigator } from '@react-navigation/stack';
+
+const CARD = { headerShown: false };
+const STILL = { ...CARD, animation: 'none' };
+const MODAL = { ...CARD, animation: 'slide_from_bottom', gestureDirection: 'vertical' };
+
+export { createStackNavigator };
+
+export function stackOptions({ modal, reducedMotion }) {
+  if (reducedMotion) return STILL;
+  return modal ? MODAL : CARD;
+}
