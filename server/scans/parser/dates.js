@@ -1,5 +1,6 @@
 import { readDate } from '../../../src/domain/dateInput.js';
-import { shiftMonths } from '../../../src/domain/days.js';
+import { partOrderOf } from '../../../src/domain/dateWords.js';
+import { daysBetween, shiftMonths } from '../../../src/domain/days.js';
 
 // The recognizer drops spaces and confuses O with 0, so every pattern here allows both.
 const loosely = (phrases) => phrases.replaceAll(' ', '\\.?\\s*').replaceAll('o', '[o0]');
@@ -50,6 +51,8 @@ const DATE = `(?<!\\d)(?:(?<firm>${DATE_SHAPES.join('|')})|(?<loose>${LOOSE_SHAP
 const TOKEN = new RegExp(`${WORDING}|${DATE}`, 'g');
 const TIME = /[0-2]\d:[0-5]\d(?::[0-5]\d)?(?![\d./-])/g;
 const YEARS_AROUND = 15;
+// A pack leaves out the year only on what keeps for three months or less.
+const YEARLESS_WITHIN_DAYS = 92;
 
 const repaired = (text) =>
   text
@@ -91,6 +94,20 @@ function printedDates(lines) {
   return found;
 }
 
+/** Reads as typing does, but takes "06/28" for the end of June 2028 wherever 28 June makes no sense. */
+function dateOf(text, { locale, today }) {
+  const { date, options } = readDate(text, { today, locale });
+  const [, month, year] = /^(\d\d?|[a-z]+)\W+(\d\d)$/.exec(text) ?? [];
+  if (!options || !month) return date;
+
+  const monthEnd = readDate(`${month} 20${year}`, { today, locale }).date;
+  if (!options.includes(monthEnd)) return undefined;
+  if (/\d/.test(month) && partOrderOf(locale) === 'dmy') return monthEnd;
+  const yearless = options.find((day) => day !== monthEnd);
+  const isNear = (day) => Math.abs(daysBetween(today, day)) <= YEARLESS_WITHIN_DAYS;
+  return [yearless, shiftMonths(yearless, -12)].some(isNear) ? undefined : monthEnd;
+}
+
 /** The label's expiry as `{ date, announced, confidence }`, or null. */
 export function expiryIn(lines, { locale, today }) {
   const [earliest, latest] = [-12, 12].map((months) => shiftMonths(today, months * YEARS_AROUND));
@@ -98,7 +115,7 @@ export function expiryIn(lines, { locale, today }) {
   const announced = printed.filter(({ announcedAs }) => announcedAs === 'expiry');
   // An expiry that has two readings is left for the person to type, and no other date stands in for it.
   const dates = (announced.length > 0 ? announced : printed)
-    .map((found) => ({ ...found, date: readDate(spacedOut(found.text), { today, locale }).date }))
+    .map((found) => ({ ...found, date: dateOf(spacedOut(found.text), { locale, today }) }))
     .filter(({ date }) => date >= earliest && date <= latest)
     .sort((a, b) => b.date.localeCompare(a.date));
   const chosen =

@@ -24,6 +24,9 @@ describe('a label', () => {
     ['BEST BEF0RE 1O 0CT 2O27', '2027-10-10'],
     ['USE BY|12 JAN', '2027-01-12'],
     ['EXP 05/2027', '2027-05-31'],
+    ['EXP 06/28', '2028-06-30'],
+    ['EXP 02/28', '2028-02-29'],
+    ['BBE JUN28', '2028-06-30'],
     ['EXP:2028-02', '2028-02-29'],
     ['EXP2028NOV', '2028-11-30'],
     ['Expires March 3rd, 2028', '2028-03-03'],
@@ -50,7 +53,7 @@ describe('a label', () => {
     ['Best before: see lid|Packed 02/01/2027', null],
     ['02/01/2027', null],
     ['Best before 30/02/2027', null],
-    ['EXP 05/28', null],
+    ['EXP FEB 28', null],
     ['Batch 140327', null],
     ['5012345678900|140327', null],
   ];
@@ -67,6 +70,11 @@ describe('a label', () => {
   test('follows the locale for day and month', () => {
     assert.equal(read('Milk|Use by 04/05/2027', 'en-GB')[0].date, '2027-05-04');
     assert.equal(read('Milk|Use by 04/05/2027', 'en-US')[0].date, '2027-04-05');
+  });
+
+  test('where the month comes first, takes two numbers for a month and year unless that day is near', () => {
+    const dates = ['06/28', '02/28', '12/28'].map((printed) => read(`Milk|EXP ${printed}`, 'en-US')[0].date);
+    assert.deepEqual(dates, ['2028-06-30', null, null]);
   });
 
   test('reads month names in the phone’s language', () => {
