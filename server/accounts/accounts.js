@@ -15,6 +15,7 @@ export const profileSchema = z.object({
   displayName: z.string(),
   tier: tierSchema,
   familyId: z.string().nullable(),
+  familyOwnerId: z.string().nullable(),
   familyTier: tierSchema.nullable(),
   ...settingsSchema.shape,
   defaultOffsets: z.array(z.int()),
@@ -58,11 +59,12 @@ export const withAccountDetails = (query) =>
 export const loadAccount = (db, id) =>
   withAccountDetails(db.selectFrom('accounts')).where('accounts.id', '=', id).executeTakeFirst();
 
-export function profileOf({ id, email, displayName, tier, familyId, familyTier, createdAt, ...account }) {
+export function profileOf(account) {
+  const { id, email, displayName, tier, familyId, familyOwnerId, familyTier, createdAt } = account;
   const settings = JSON.parse(account.settings) ?? FIRST_SETTINGS;
   const { streakDays, lastStreakDate, mood, xp, updatedAt } = JSON.parse(account.progress) ?? FIRST_PROGRESS;
   return {
-    ...{ id, email, displayName, tier, familyId, familyTier },
+    ...{ id, email, displayName, tier, familyId, familyOwnerId, familyTier },
     ...settings,
     ...{ streakDays, lastStreakDate, buddy: { mood, xp }, progressUpdatedAt: updatedAt, createdAt },
   };

@@ -83,6 +83,7 @@ onEachDatabase('a family', (start) => {
       ],
     );
     assert.equal(profile.familyTier, 'family_ai_pro');
+    assert.equal(profile.familyOwnerId, member.id);
     assert.equal((await spaceSeenBy(owner, space)).ownerId, member.id);
     assert.equal(await spaceSeenBy(member, owner.home), undefined);
 
