@@ -1,5 +1,5 @@
 import { HttpError } from '../http/errors.js';
-import { canSee } from '../sync/spaces.js';
+import { canSee, SPACE_COLUMNS } from '../sync/spaces.js';
 import { randomToken } from '../tokens.js';
 
 export const MAX_WAITING_UPLOADS = 200;
@@ -52,7 +52,7 @@ export async function photoFor(db, account, handle) {
   );
   const spaces = await db
     .selectFrom('spaces')
-    .selectAll()
+    .select(SPACE_COLUMNS)
     .where('id', 'in', onItems.union(inHistory))
     .execute();
   const isOnVisibleItem = spaces.some((space) => canSee(space, account));

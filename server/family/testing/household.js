@@ -1,15 +1,13 @@
 import assert from 'node:assert/strict';
 import sharp from 'sharp';
 import { bodyOf } from '../../testing/client.js';
+import { outcomeOf as outcomeOfAnswer } from '../../testing/households.js';
 import { anItem, aSpace } from '../../testing/records.js';
 
 // Everything here goes through the API, as the app does.
 
 /** A refusal as "403 tier", and a success as "200". */
-export async function outcomeOf(answer) {
-  const { status, body } = await answer;
-  return [status, body.error?.code].filter(Boolean).join(' ');
-}
+export const outcomeOf = async (answer) => outcomeOfAnswer(await answer);
 
 export const buy = (client, tier) => bodyOf(client.call('PUT', '/billing', { tier, period: 'monthly' }));
 
