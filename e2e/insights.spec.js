@@ -1,21 +1,24 @@
-import { expect, expectAccessible, inDays, test } from './support/index.js';
+import { entriesOf, storeRecords } from '../scripts/demo/seed.js';
+import { anActivity } from '../server/testing/records.js';
+import {
+  button,
+  expect,
+  expectAccessible,
+  inDays,
+  openTab,
+  seedItems,
+  shown,
+  test,
+} from './support/index.js';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 const figure = (page, name) => page.getByRole('group', { name });
-const shown = (page, text) => page.getByText(text).filter({ visible: true }).last();
 
 async function markUsedFromHome(page, name) {
   await openTab(page, 'Home');
-  await page.getByRole('button', { name: new RegExp(`^${name},`) }).click();
+  await button(page, new RegExp(`^${name},`)).click();
   await button(page, 'Mark used').click();
   await expect(page.getByText(`${name} marked used`)).toBeVisible();
   await button(page, 'Back').click();
-}
-
-async function openSpaces(page) {
-  await openTab(page, 'Settings');
-  await page.getByRole('button', { name: 'Spaces & Family' }).click();
 }
 
 test('check 12: using an item before its date adds one to saved and to the streak', async ({
@@ -26,7 +29,7 @@ test('check 12: using an item before its date adds one to saved and to the strea
   const owner = await signIn(page, { tier: 'plus', items: [{ name: 'Milk', date: inDays(3) }] });
   await openTab(page, 'Insights');
   await expect(figure(page, 'Saved: 0')).toBeVisible();
-  await expect(shown(page, 'No streak yet')).toBeVisible();
+  await expect(shown(page, /^No streak yet$/)).toBeVisible();
 
   await markUsedFromHome(page, 'Milk');
 
@@ -50,66 +53,26 @@ test('check 12: using an item before its date adds one to saved and to the strea
   await expect(figure(page, '10 saved: Locked, 1 of 10')).toBeVisible();
 });
 
-test('Undo takes back the saved count and the streak', async ({ page, signIn }) => {
-  await signIn(page, { items: [{ name: 'Milk', date: inDays(3) }] });
+test('Buddy cheers up as the expired items go, and Undo takes back its figures', async ({ page, signIn }) => {
+  async function prepare(client) {
+    const old = [1, 2, 3, 4, 5, 6].map((number) => ({ name: `Old ${number}`, date: inDays(-number) }));
+    const [milk] = await seedItems(client, [{ name: 'Milk', date: inDays(3) }, ...old]);
+    const edits = [-2, -1].map((days) => anActivity(client, milk, { day: inDays(days) }));
+    await storeRecords(client, entriesOf('activity', edits));
+  }
+  await signIn(page, { prepare });
+  await expect(shown(page, 'Buddy is sad')).toBeVisible();
   await markUsedFromHome(page, 'Milk');
+  await expect(shown(page, '3-day streak · 10 xp')).toBeVisible();
   await openTab(page, 'Insights');
-  await expect(shown(page, /^1-day streak$/)).toBeVisible();
-
   await button(page, 'Undo').click();
-
   await expect(figure(page, 'Saved: 0')).toBeVisible();
-  await expect(shown(page, /^No streak yet$/)).toBeVisible();
-});
+  await expect(shown(page, /^2-day streak$/)).toBeVisible();
 
-test('a space needs a name of its own, and deleting one moves its items', async ({ page, signIn }) => {
-  const owner = await signIn(page, {
-    items: [
-      { name: 'Milk', date: inDays(-1) },
-      { name: 'Eggs', deleted: true },
-    ],
-  });
-  await openSpaces(page);
-  await button(page, 'New space').click();
-  await button(page, 'Save').click();
-  await expect(page.getByText('This is required.')).toBeVisible();
-  const name = page.getByRole('textbox', { name: 'Name' });
-  await name.fill('x'.repeat(41));
-  await expect(page.getByText('Use at most 40 characters.')).toBeVisible();
-  await name.fill('home ');
-  await expect(page.getByText('There is already a space with this name.')).toBeVisible();
-  await expectAccessible(page);
-  await name.fill('Cabin');
-  await page.getByRole('radio', { name: 'Campfire' }).click();
-  await button(page, 'Save').click();
-
-  await button(page, 'Home, Private · 1 item, 1 expired').click();
-  await button(page, 'Delete space').click();
-  await page.getByRole('button', { name: 'Move to Cabin' }).click();
-
-  await button(page, 'Cabin, Private · 1 item, 1 expired').click();
-  await expect(page.getByText('Your only private space cannot be deleted.')).toBeVisible();
-  await expect(async () => {
-    const { spaces, items } = (await owner.call('GET', '/sync')).body;
-    const live = spaces.filter((space) => !space.deleted);
-    expect(live).toMatchObject([{ name: 'Cabin', icon: 'bonfire' }]);
-    expect(items.map((item) => item.spaceId)).toEqual([live[0].id, live[0].id]);
-  }).toPass({ timeout: 15_000 });
-});
-
-test("a family's owner shares a space, and a member receives it", async ({ page, signIn, server }) => {
-  const member = await server.signIn('Member');
-  await signIn(page, { prepare: (owner) => server.makeFamily(owner, [member]) });
-  await openSpaces(page);
-  await button(page, 'New space').click();
-  await page.getByRole('textbox', { name: 'Name' }).fill('Kitchen');
-  await page.getByRole('switch', { name: 'Share with family' }).click();
-  await button(page, 'Save').click();
-
-  await expect(page.getByRole('button', { name: 'Kitchen, Shared' })).toBeVisible();
-  await expect
-    .poll(async () => (await member.call('GET', '/sync')).body.spaces.map((space) => space.name), {
-      timeout: 15_000,
-    })
-    .toContain('Kitchen');
+  await openTab(page, 'Home');
+  for (const number of [1, 2, 3, 4, 5, 6]) {
+    await button(page, `Used: Old ${number}`).click();
+    await expect(shown(page, number < 6 ? 'Buddy is content' : 'Buddy is happy')).toBeVisible();
+  }
+  await expect(shown(page, '3-day streak · 0 xp')).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
+import Svg, { Ellipse, G, Path } from 'react-native-svg';
 import { LIGHT } from '../theme/palettes.js';
 
 // A drawing keeps its colours in the dark theme.
@@ -7,6 +7,7 @@ const { brand, brandArt, brandEdge, soonArt, text: ink } = LIGHT;
 
 const BODY = 'M40 26c16 0 28 14 28 28 0 13-11 21-28 21s-28-8-28-21c0-14 12-28 28-28z';
 const LEAF = 'M0 0c1-9 8-14 18-13 0 9-7 15-18 13z';
+const TEAR = 'M54 54l3 5a3.5 3.5 0 1 1-6 0z';
 
 const LOOKS = {
   happy: { leafTilt: -18, face: 'M26 50q4-6 8 0M46 50q4-6 8 0M33 57q7 9 14 0' },
@@ -26,7 +27,7 @@ export default function BuddyArt({ mood, size = 72 }) {
         <Path d={BODY} fill={brandEdge} stroke={brandArt} strokeWidth={2} />
         <Path d={face} fill="none" stroke={ink} strokeWidth={3} strokeLinecap="round" />
         {mood === 'sad' ? (
-          <Circle cx={54} cy={58} r={2.5} fill={LIGHT.card} />
+          <Path d={TEAR} fill={LIGHT.card} />
         ) : (
           <G fill={soonArt} opacity={0.4}>
             <Ellipse cx={23} cy={57} rx={4} ry={3} />

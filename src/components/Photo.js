@@ -4,7 +4,7 @@ import { photoSource } from '../api/media.js';
 import { useTheme } from '../theme/index.js';
 
 /** The image at `uri`, or else the server's photo with this `handle`; `fallback` where it can't be had. */
-export default function Photo({ uri, handle, label, size, radius, fallback }) {
+export default function Photo({ uri, handle, label, style, fallback, onLoad }) {
   const colors = useTheme();
   const [failed, setFailed] = useState(null);
   const source = useMemo(() => uri ?? photoSource(handle), [uri, handle]);
@@ -13,10 +13,10 @@ export default function Photo({ uri, handle, label, size, radius, fallback }) {
   return (
     <Image
       source={source}
-      recyclingKey={handle}
       accessibilityLabel={label}
+      onLoad={onLoad}
       onError={() => setFailed(source)}
-      style={{ width: size, height: size, borderRadius: radius, backgroundColor: colors.well }}
+      style={[{ backgroundColor: colors.well }, style]}
     />
   );
 }

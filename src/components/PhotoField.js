@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { selectFeatures } from '../redux/selectors.js';
+import { selectFeatures, selectProfile } from '../redux/selectors.js';
 import { selectWaitingPhoto } from '../redux/slices/photosSlice.js';
 import { jpegUri } from '../services/photos.js';
 import { RADIUS, SPACE } from '../theme/index.js';
@@ -15,6 +15,7 @@ import IconWell from './IconWell.js';
 import Photo from './Photo.js';
 
 const PREVIEW = 64;
+const SOURCES = ['camera', 'library'];
 
 /**
  * `value` is `{ handle, bytes }`: the item's photo on the server, and a newly chosen one. While it has
@@ -23,14 +24,14 @@ const PREVIEW = 64;
 export default function PhotoField({ value: { handle, bytes, itemId }, onChange }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const unlocked = useSelector((state) => selectFeatures(state).photos);
+  const planKnown = Boolean(useSelector(selectProfile));
+  const locked = !useSelector(selectFeatures).photos && planKnown;
   const [error, setError] = useState();
   // Not a dialog, because iOS cannot present a picker over one that is closing.
   const [choosing, setChoosing] = useState(false);
   const waiting = useSelector((state) => selectWaitingPhoto(state, itemId));
   const uri = useMemo(() => (bytes ? jpegUri(bytes) : waiting), [bytes, waiting]);
   const hasPhoto = Boolean(uri || handle);
-  const label = t(hasPhoto ? 'paid.photo.change' : 'paid.photo.add');
 
   async function pick(from) {
     setChoosing(false);
@@ -43,58 +44,59 @@ export default function PhotoField({ value: { handle, bytes, itemId }, onChange 
     }
   }
 
+  const sources = (
+    <>
+      {SOURCES.map((from) => (
+        <Button
+          key={from}
+          kind="secondary"
+          label={t(`paid.photo.${from}`)}
+          onPress={() => pick(from)}
+          style={styles.grow}
+        />
+      ))}
+      <IconButton icon="close" label={t('common.cancel')} onPress={() => setChoosing(false)} />
+    </>
+  );
+
+  const choose = () => (locked ? navigation.navigate('Paywall') : setChoosing(true));
+  const current = hasPhoto ? (
+    <>
+      <Photo
+        uri={uri}
+        handle={handle}
+        label={t('paid.photo.chosen')}
+        style={styles.preview}
+        fallback={<IconWell icon="image-outline" size={PREVIEW} />}
+      />
+      <Button kind="plain" label={t('paid.photo.change')} onPress={choose} style={styles.change} />
+      <IconButton
+        icon="trash-outline"
+        label={t('paid.photo.remove')}
+        onPress={() => onChange({ handle: null, bytes: null })}
+      />
+    </>
+  ) : (
+    <Button
+      kind="secondary"
+      label={t('paid.photo.add')}
+      icon={locked ? 'lock-closed-outline' : 'camera-outline'}
+      disabled={!planKnown}
+      onPress={choose}
+      style={styles.grow}
+    />
+  );
+
   return (
-    <Field label={t('paid.photo.label')} error={error} hint={unlocked ? undefined : t('paid.photo.locked')}>
-      <View style={styles.row}>
-        {hasPhoto && (
-          <Photo
-            uri={uri}
-            handle={handle}
-            label={t('paid.photo.chosen')}
-            size={PREVIEW}
-            radius={RADIUS.control}
-            fallback={<IconWell icon="image-outline" size={PREVIEW} />}
-          />
-        )}
-        <View style={styles.grow}>
-          <Button
-            kind="secondary"
-            label={label}
-            icon={unlocked ? 'camera-outline' : 'lock-closed-outline'}
-            onPress={unlocked ? () => setChoosing(!choosing) : () => navigation.navigate('Paywall')}
-          />
-        </View>
-        {hasPhoto && (
-          <IconButton
-            icon="trash-outline"
-            label={t('paid.photo.remove')}
-            onPress={() => onChange({ handle: null, bytes: null })}
-          />
-        )}
-      </View>
-      {choosing && (
-        <View style={styles.row}>
-          <Button
-            kind="plain"
-            icon="camera-outline"
-            label={t('paid.photo.camera')}
-            onPress={() => pick('camera')}
-            style={styles.grow}
-          />
-          <Button
-            kind="plain"
-            icon="image-outline"
-            label={t('paid.photo.library')}
-            onPress={() => pick('library')}
-            style={styles.grow}
-          />
-        </View>
-      )}
+    <Field label={t('paid.photo.label')} error={error} hint={locked && t('paid.photo.locked')}>
+      <View style={styles.row}>{choosing ? sources : current}</View>
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   grow: { flex: 1 },
+  change: { flex: 1, justifyContent: 'flex-start' },
+  preview: { width: PREVIEW, height: PREVIEW, borderRadius: RADIUS.control },
 });

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { LIMITS } from '../domain/limits.js';
 import { TIERS } from '../domain/tiers.js';
-import { SPACE, useTheme } from '../theme/index.js';
+import { makeStyles, RADIUS, SPACE, TOUCH, useTheme } from '../theme/index.js';
 import AppText from './AppText.js';
 import Button from './Button.js';
 import Card from './Card.js';
@@ -10,6 +10,7 @@ import Icon from './Icon';
 
 export default function PlanCard({ product: { tier, prices }, period, current, busy, disabled, onBuy }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const colors = useTheme();
   const { devices, photos, scans, family } = TIERS[tier];
   const name = t(`paid.tier.${tier}`);
@@ -21,7 +22,7 @@ export default function PlanCard({ product: { tier, prices }, period, current, b
   ].filter(Boolean);
 
   return (
-    <Card style={styles.body}>
+    <Card role="group" aria-label={name} style={styles.body}>
       <View style={styles.heading}>
         <AppText variant="heading">{name}</AppText>
         <AppText variant="strong" tone="brand">
@@ -34,18 +35,27 @@ export default function PlanCard({ product: { tier, prices }, period, current, b
           <AppText style={styles.grow}>{benefit}</AppText>
         </View>
       ))}
-      <Button
-        kind={current ? 'secondary' : 'primary'}
-        label={current ? t('paid.plans.current') : t('paid.plans.buy', { tier: name })}
-        busy={busy}
-        disabled={current || disabled}
-        onPress={onBuy}
-      />
+      {current ? (
+        <View style={[styles.action, styles.current]}>
+          <Icon name="checkmark-circle" size={20} color={colors.brandText} />
+          <AppText variant="strong" tone="brandText">
+            {t('paid.plans.current')}
+          </AppText>
+        </View>
+      ) : (
+        <Button
+          label={t('paid.plans.buy', { tier: name })}
+          busy={busy}
+          disabled={disabled}
+          onPress={onBuy}
+          style={styles.action}
+        />
+      )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((colors) => ({
   body: { gap: SPACE.sm },
   heading: {
     flexDirection: 'row',
@@ -55,4 +65,14 @@ const styles = StyleSheet.create({
   },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   grow: { flex: 1 },
-});
+  action: { marginTop: SPACE.sm },
+  current: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    minHeight: TOUCH,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.brandTint,
+  },
+}));

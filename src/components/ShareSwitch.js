@@ -1,15 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Switch } from 'react-native';
-import { useFamily } from '../redux/useFamily.js';
 import { useTheme } from '../theme/index.js';
 import Card from './Card.js';
 import Row from './Row.js';
 
-export default function ShareSwitch({ userId, value, mustStayPrivate, onChange }) {
+export default function ShareSwitch({ value, mustStayPrivate, onChange }) {
   const { t } = useTranslation();
   const colors = useTheme();
-  const ownerId = useFamily().data?.family?.ownerId ?? userId;
-  if (ownerId !== userId) return null;
   return (
     <Card padded={false}>
       <Row

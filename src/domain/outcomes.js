@@ -1,4 +1,4 @@
-import { daysBetween, shiftDays } from './days.js';
+import { shiftDays } from './days.js';
 
 const WEEK = 7;
 
@@ -30,8 +30,8 @@ export function weeklyOutcomes(items, today, weekCount) {
   }));
   for (const item of items) {
     const outcome = outcomeOf(item);
-    // Someone in a zone further east may already be in tomorrow.
-    const week = outcome && weeks[Math.max(0, Math.floor(daysBetween(item.closedOn, today) / WEEK))];
+    // The last week has no end here: someone in a zone further east may already be in tomorrow.
+    const week = outcome && weeks.find(({ from }) => item.closedOn >= from);
     if (week) week[outcome] += 1;
   }
   return weeks.reverse();

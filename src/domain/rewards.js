@@ -1,8 +1,8 @@
 import { BADGE_CODES } from './choices.js';
 
-export const XP_PER_SAVE = 10;
 export const HAPPY_STREAK = 3;
-export const MOST_EXPIRED_UNTIL_SAD = 5;
+const XP_PER_SAVE = 10;
+const MOST_EXPIRED_UNTIL_SAD = 5;
 
 const GOALS = {
   first_item: { figure: 'added', target: 1 },

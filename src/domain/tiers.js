@@ -22,3 +22,14 @@ export function featuresOf({ tier, familyTier }) {
 /** When the owner's family plan ends, members can still read shared spaces but only the owner writes. */
 export const canWriteIn = (space, profile) =>
   space.ownerId === profile.id || Boolean(TIERS[profile.familyTier]?.family);
+
+const ownsFamily = ({ id, familyOwnerId }) => Boolean(familyOwnerId) && familyOwnerId === id;
+
+export const canShare = (profile) => ownsFamily(profile) && TIERS[profile.tier].family;
+
+/** The names of the features that this person would lose by changing to `tier`. */
+export function featuresLost(profile, tier) {
+  const before = featuresOf(profile);
+  const after = featuresOf({ tier, familyTier: ownsFamily(profile) ? tier : profile.familyTier });
+  return Object.keys(before).filter((feature) => after[feature] < before[feature]);
+}

@@ -1,6 +1,8 @@
 import { removeWaitingPhoto, saveWaitingPhoto } from '../db/waitingPhotos.js';
 import { t } from '../i18n/index.js';
 import { jpegUri } from '../services/photos.js';
+import { refusal, saveChanges } from './saveChanges.js';
+import { selectItem } from './selectors.js';
 import { photoKept, photoReleased } from './slices/photosSlice.js';
 import { showToast } from './slices/toastSlice.js';
 
@@ -16,6 +18,14 @@ export const keepPhoto =
       dispatch(showToast(t('paid.photo.notKept')));
     }
   };
+
+/** Logs no activity: an upload may come days after the photo was chosen, and is nobody's action. */
+export const attachPhoto = (itemId, photoHandle) =>
+  saveChanges((state) => {
+    const item = selectItem(state, itemId);
+    if (!item) throw refusal('item_gone');
+    return [{ type: 'item', record: { ...item, photoHandle } }];
+  });
 
 /** Forgets an item's waiting photo. */
 export const releasePhoto =

@@ -4,8 +4,7 @@ import { readWaitingPhotos } from '../db/waitingPhotos.js';
 import { canWriteIn } from '../domain/tiers.js';
 import { t } from '../i18n/index.js';
 import { jpegUri } from '../services/photos.js';
-import { editItem } from './itemActions.js';
-import { releasePhoto } from './photoActions.js';
+import { attachPhoto, releasePhoto } from './photoActions.js';
 import { selectItem, selectLastSyncedAt, selectProfile, selectReadOnly, selectSpace } from './selectors.js';
 import { selectWaitingPhoto, selectWaitingPhotos, waitingPhotosRead } from './slices/photosSlice.js';
 import { showToast } from './slices/toastSlice.js';
@@ -29,7 +28,7 @@ export function watchPhotos({ dispatch, getState, subscribe }, services) {
       if (!canWriteIn(selectSpace(getState(), item.spaceId), selectProfile(getState()))) return;
       try {
         const photoHandle = await uploadPhoto(bytes);
-        if (!stillWaits() || !(await dispatch(editItem(itemId, { photoHandle })))) return;
+        if (!stillWaits() || !(await dispatch(attachPhoto(itemId, photoHandle)))) return;
       } catch (error) {
         if (!REFUSALS.includes(error.code)) throw error;
         dispatch(showToast(t('paid.photo.refused', { name: item.name, reason: error.message })));

@@ -9,7 +9,7 @@ const REFRESH_MS = 30_000;
 export const useFamily = () => useQuery({ queryKey, queryFn: fetchFamily, refetchInterval: REFRESH_MS });
 
 /** `mutate(call)` runs one of the family calls. Spaces, people and the profile follow by a sync. */
-export function useFamilyChange(onError) {
+export function useFamilyChange() {
   const dispatch = useDispatch();
   const queryClient = useQueryClient();
   return useMutation({
@@ -21,7 +21,6 @@ export function useFamilyChange(onError) {
     onError(error) {
       // A refusal often means that the family has changed since it was shown.
       if (!error.unreachable) queryClient.invalidateQueries({ queryKey });
-      onError?.(error);
     },
   });
 }

@@ -3,11 +3,13 @@ import { useSelector } from 'react-redux';
 import Card from '../components/Card.js';
 import Row from '../components/Row.js';
 import Screen from '../components/Screen.js';
-import { selectFeatures } from '../redux/selectors.js';
+import { selectFeatures, selectProfile } from '../redux/selectors.js';
 
 export default function AddScreen({ navigation }) {
   const { t } = useTranslation();
-  const { scans } = useSelector(selectFeatures);
+  // Until the first sync brings the plan, Scan opens and waits for it.
+  const planKnown = Boolean(useSelector(selectProfile));
+  const locked = !useSelector(selectFeatures).scans && planKnown;
 
   return (
     <Screen title={t('form.add.title')} back={false}>
@@ -29,10 +31,10 @@ export default function AddScreen({ navigation }) {
       </Card>
       <Card padded={false}>
         <Row
-          icon={scans ? 'scan-outline' : 'lock-closed-outline'}
+          icon={locked ? 'lock-closed-outline' : 'scan-outline'}
           title={t('form.add.scan')}
-          subtitle={t(scans ? 'form.add.scanHint' : 'form.add.scanLocked')}
-          onPress={() => navigation.navigate(scans ? 'Scan' : 'Paywall')}
+          subtitle={t(locked ? 'form.add.scanLocked' : 'form.add.scanHint')}
+          onPress={() => navigation.navigate(locked ? 'Paywall' : 'Scan')}
         />
       </Card>
     </Screen>

@@ -9,7 +9,7 @@ import { confirm } from '../components/dialogs.js';
 import PlanCard from '../components/PlanCard.js';
 import Screen from '../components/Screen.js';
 import UnderlinedTabs from '../components/UnderlinedTabs.js';
-import { TIERS } from '../domain/tiers.js';
+import { featuresLost, TIERS } from '../domain/tiers.js';
 import { explainFailure } from '../redux/explainFailure.js';
 import { selectProfile } from '../redux/selectors.js';
 import { deviceAdmitted, syncNow } from '../redux/sessionActions.js';
@@ -17,9 +17,6 @@ import { showToast } from '../redux/slices/toastSlice.js';
 import { Billing } from '../services/billing.js';
 
 const PERIODS = ['monthly', 'yearly'];
-
-const featuresLost = (from, to) =>
-  Object.keys(TIERS[from]).filter((key) => TIERS[to][key] < TIERS[from][key]);
 
 export default function PaywallScreen({ navigation }) {
   const { t } = useTranslation();
@@ -63,12 +60,14 @@ export default function PaywallScreen({ navigation }) {
   });
 
   async function switchTo(tier) {
-    const losses = featuresLost(ownTier, tier).map((feature) => t(`paid.plans.loses.${feature}`));
+    const losses = featuresLost({ ...profile, tier: ownTier }, tier).map((lost) =>
+      t(`paid.plans.loses.${lost}`),
+    );
     const agreed =
-      losses.length === 0 ||
+      (losses.length === 0 && tier !== 'free') ||
       (await confirm({
         title: t('paid.plans.downgrade', named(tier)),
-        message: [t('paid.plans.keepsData'), ...losses].join(' '),
+        message: [t('paid.plans.keepsData'), ...losses].join('\n\n'),
         confirmLabel: t('paid.plans.switch'),
       }));
     if (agreed) purchase.mutate(tier);

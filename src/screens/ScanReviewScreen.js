@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import AppText from '../components/AppText.js';
+import Banner from '../components/Banner.js';
 import Button from '../components/Button.js';
 import Screen from '../components/Screen.js';
 import SelectField from '../components/SelectField.js';
@@ -14,6 +15,7 @@ import { createItems } from '../redux/itemActions.js';
 import { selectDefaultSpace, selectProfile, selectSpaces } from '../redux/selectors.js';
 import { askForReminders } from '../redux/slices/remindersSlice.js';
 import { showToast } from '../redux/slices/toastSlice.js';
+import { askBeforePageCloses } from '../services/pageClosing';
 import { SPACE } from '../theme/index.js';
 import { askToDiscard } from './form/askToDiscard.js';
 import SuggestionCard from './scan/SuggestionCard.js';
@@ -33,19 +35,24 @@ export default function ScanReviewScreen({ navigation }) {
       ticked: true,
     })),
   );
-  const [faulty, setFaulty] = useState(false);
+  const [refused, setRefused] = useState(false);
   const [busy, setBusy] = useState(false);
   const forms = useRef({});
   const saved = useRef(false);
 
   const spaceId = (spaces.find(({ id }) => id === chosenSpaceId) ?? defaultSpace)?.id;
   const ticked = rows.filter((row) => row.ticked);
-  const toggle = (id) => setRows(rows.map((row) => (row.id === id ? { ...row, ticked: !row.ticked } : row)));
 
-  // A reload or a link arrives with no scan behind it.
+  function toggle(id) {
+    setRows(rows.map((row) => (row.id === id ? { ...row, ticked: !row.ticked } : row)));
+    setRefused(false);
+  }
+
+  // Suggestions are reviewed once: a reload, a link or the browser's Forward arrives with none.
   useEffect(() => {
-    if (rows.length === 0) navigation.replace('Scan');
-  }, [navigation, rows.length]);
+    queryClient.removeQueries({ queryKey: ['suggestions'] });
+    return rows.length > 0 ? askBeforePageCloses() : navigation.replace('Scan');
+  }, [navigation, queryClient, rows.length]);
 
   usePreventRemove(rows.length > 0, async ({ data }) => {
     const edited = !saved.current && rows.some(({ id }) => forms.current[id].touched.length > 0);
@@ -57,7 +64,7 @@ export default function ScanReviewScreen({ navigation }) {
     // From the bottom up, so that the focus ends on the first fault.
     const read = [...ticked].reverse().map(({ id }) => ({ id, fields: forms.current[id].validate() }));
     const complete = read.every(({ fields }) => fields);
-    setFaulty(!complete);
+    setRefused(!complete);
     if (!complete) return;
     setBusy(true);
     const items = read.reverse().map(({ id, fields }) => ({ ...fields, id, spaceId }));
@@ -71,10 +78,8 @@ export default function ScanReviewScreen({ navigation }) {
 
   const footer = (
     <>
-      <AppText tone={faulty ? 'expired' : 'muted'} aria-live="polite">
-        {faulty
-          ? t('paid.review.fix')
-          : t('paid.review.count', { ticked: ticked.length, total: rows.length })}
+      <AppText variant="label" tone={refused ? 'expired' : 'muted'} aria-live="polite">
+        {t(refused ? 'paid.review.fix' : 'paid.review.count', { ticked: ticked.length, total: rows.length })}
       </AppText>
       <View style={styles.buttons}>
         <Button kind="secondary" label={t('paid.review.discard')} onPress={() => navigation.goBack()} />
@@ -91,7 +96,7 @@ export default function ScanReviewScreen({ navigation }) {
 
   return (
     <Screen title={t('paid.review.title')} footer={footer}>
-      <AppText tone="muted">{t('common.disclaimer')}</AppText>
+      <Banner icon="information-circle-outline" tone="brand" message={t('common.disclaimer')} />
       <SelectField
         label={t('form.fields.spaceId')}
         value={spaceId}
@@ -104,6 +109,7 @@ export default function ScanReviewScreen({ navigation }) {
           ref={(form) => void (forms.current[row.id] = form)}
           suggestion={row.suggestion}
           number={index + 1}
+          alone={rows.length === 1}
           ticked={row.ticked}
           onToggle={() => toggle(row.id)}
         />

@@ -12,7 +12,8 @@ import EmptyState from '../components/EmptyState.js';
 import Screen from '../components/Screen.js';
 import { locale } from '../i18n/format.js';
 import { explainFailure } from '../redux/explainFailure.js';
-import { selectFeatures, selectToday } from '../redux/selectors.js';
+import { selectFeatures, selectProfile, selectToday } from '../redux/selectors.js';
+import { useSyncStatus } from '../redux/syncStatus.js';
 import { SPACE, useTheme } from '../theme/index.js';
 
 const blamesTheImage = (error) => error?.name !== 'ApiError' || error.code === 'bad_image';
@@ -21,10 +22,13 @@ export default function ScanScreen({ navigation }) {
   const { t } = useTranslation();
   const colors = useTheme();
   const queryClient = useQueryClient();
-  const unlocked = useSelector((state) => selectFeatures(state).scans);
+  const planKnown = Boolean(useSelector(selectProfile));
+  const unlocked = useSelector(selectFeatures).scans;
   const today = useSelector(selectToday);
   const [analyzing, setAnalyzing] = useState(false);
   const [failure, setFailure] = useState(null);
+  const { offline } = useSyncStatus();
+  const problem = offline ? t('common.needsConnection') : failure;
 
   async function scan(from) {
     try {
@@ -45,6 +49,19 @@ export default function ScanScreen({ navigation }) {
     }
   }
 
+  if (analyzing || !planKnown) {
+    return (
+      <Screen title={t('paid.scan.title')} scroll={false}>
+        <View style={styles.waiting} aria-live="polite">
+          <ActivityIndicator size="large" color={colors.brand} aria-hidden />
+          <AppText variant="heading">
+            {t(analyzing ? 'paid.scan.analyzing' : 'paid.scan.checkingPlan')}
+          </AppText>
+        </View>
+      </Screen>
+    );
+  }
+
   if (!unlocked) {
     return (
       <Screen title={t('paid.scan.title')}>
@@ -59,29 +76,18 @@ export default function ScanScreen({ navigation }) {
     );
   }
 
-  if (analyzing) {
-    return (
-      <Screen title={t('paid.scan.title')} scroll={false}>
-        <View style={styles.waiting} aria-live="polite">
-          <ActivityIndicator size="large" color={colors.brand} aria-hidden />
-          <AppText variant="heading">{t('paid.scan.analyzing')}</AppText>
-        </View>
-      </Screen>
-    );
-  }
-
   return (
     <Screen title={t('paid.scan.title')}>
-      {failure && <Banner icon="alert-circle-outline" tone="soon" message={failure} />}
+      {problem && <Banner icon="alert-circle-outline" message={problem} />}
       <EmptyState icon="scan-outline" title={t('paid.scan.heading')} message={t('paid.scan.advice')} />
-      <Button label={t('paid.photo.camera')} icon="camera-outline" onPress={() => scan('camera')} />
+      <Button label={t('paid.scan.camera')} icon="camera-outline" onPress={() => scan('camera')} />
       <Button
         kind="secondary"
-        label={t('paid.photo.library')}
+        label={t('paid.scan.library')}
         icon="image-outline"
         onPress={() => scan('library')}
       />
-      {failure && (
+      {problem && (
         <Button kind="plain" label={t('paid.scan.manually')} onPress={() => navigation.replace('ItemForm')} />
       )}
     </Screen>

@@ -15,9 +15,9 @@ import Row from '../Row.js';
 const PAGE = 30;
 const ICONS = {
   created: 'add-outline',
-  edited: 'pencil-outline',
+  edited: 'create-outline',
   used: 'checkmark-outline',
-  wasted: 'sad-outline',
+  wasted: 'close-outline',
   renewed: 'refresh-outline',
   deleted: 'trash-outline',
 };

@@ -47,6 +47,6 @@ export default {
     clearExpired_one: 'Deal with the expired item to cheer it up.',
     clearExpired_other: 'Deal with {{count}} expired items to cheer it up.',
     buildStreak: 'A {{count}}-day streak would make it happy.',
-    keepGoing: 'Nothing has expired. Keep it up!',
+    keepGoing: 'Nothing has expired. Keep the streak going!',
   },
 };

@@ -2,18 +2,23 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { sendInvite } from '../../api/family.js';
-import { explainFailure } from '../../redux/explainFailure.js';
-import { showToast } from '../../redux/slices/toastSlice.js';
-import { useFamilyChange } from '../../redux/useFamily.js';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import TextField from '../../components/TextField.js';
+import { explainFailure } from '../../redux/explainFailure.js';
+import { showToast } from '../../redux/slices/toastSlice.js';
+import { useFamilyChange } from '../../redux/useFamily.js';
 
 export default function InviteForm() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const [email, setEmail] = useState('');
   const change = useFamilyChange();
+
+  function type(text) {
+    setEmail(text);
+    if (change.isError) change.reset();
+  }
 
   function invite() {
     if (change.isPending) return;
@@ -32,7 +37,7 @@ export default function InviteForm() {
         hint={t('paid.family.emailHint')}
         error={change.error ? explainFailure(change.error) : undefined}
         value={email}
-        onChangeText={setEmail}
+        onChangeText={type}
         onSubmitEditing={invite}
         inputMode="email"
         autoCapitalize="none"
