@@ -28,10 +28,12 @@ const allowNotifications = (page) =>
     window.Notification = class {
       static permission = 'granted';
       constructor(title) {
-        window.notified.push(title);
+        window.notified.push(Object.assign(this, { title }));
       }
     };
   });
+
+const notifiedTitles = (page) => page.evaluate(() => window.notified.map(({ title }) => title));
 
 /** The title and the day of each event in the file that a press on `name` downloads. */
 async function exportedBy(page, name) {
@@ -161,7 +163,21 @@ test('a snooze outlasts a restart, and dates go to a calendar file', async ({ pa
     `Passport expires ${inDays(400)}`,
   ]);
   await button(page, 'Send a test reminder').click();
-  await expect.poll(() => page.evaluate(() => window.notified)).toEqual(['Reminders are working']);
+  await expect.poll(() => notifiedTitles(page)).toEqual(['Reminders are working']);
+});
+
+test('an open browser shows a reminder at its hour, and a click opens the item', async ({ page, signIn }) => {
+  await allowNotifications(page);
+  await signIn(page, { items: [{ name: 'Milk', date: inDays(2), reminderOffsets: [1] }] });
+  await openTab(page, 'Settings');
+  await expect(shown(page, 'Milk expires tomorrow')).toBeVisible();
+  expect(await notifiedTitles(page)).toEqual([]);
+
+  await page.clock.setFixedTime(toLocalDate(inDays(1)).setHours(9));
+
+  await expect.poll(() => notifiedTitles(page)).toEqual(['Milk expires tomorrow']);
+  await page.evaluate(() => window.notified[0].onclick());
+  await expect(shown(page, `Expires ${spelled(inDays(2))}`)).toBeVisible();
 });
 
 test('Settings change statuses, reminder times and what a new item starts with', async ({ page, signIn }) => {

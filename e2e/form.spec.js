@@ -43,7 +43,7 @@ test('bad input is named beside its field, and what was typed stays', async ({ p
   await expect(shown(page, '5 reminders at most')).toBeVisible();
   await expect(chip(page, '90 days')).not.toBeChecked();
 
-  await button(page, 'Back').click();
+  await page.evaluate(() => history.back());
   await button(page, 'Cancel').click();
   await expect(box(page, 'Quantity')).toHaveValue('-2');
   await button(page, 'Back').click();

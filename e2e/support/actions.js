@@ -28,7 +28,7 @@ export async function signInThroughPopup(page, server, name = 'Owner') {
   if (!page.url().startsWith(server.url)) await page.goto(server.link);
   const [popup] = await Promise.all([
     page.waitForEvent('popup'),
-    page.getByRole('button', { name: 'Sign in with Google' }).click(),
+    page.getByRole('button', { name: /^Sign in( with Google)?$/ }).click(),
   ]);
   await popup.getByLabel('Name').fill(name);
   await popup.getByLabel('E-mail address').fill(`${name.toLowerCase().replaceAll(' ', '.')}@example.com`);

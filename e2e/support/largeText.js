@@ -39,7 +39,7 @@ export async function enlargeText(page, factor) {
   }, factor);
 }
 
-/** Runs in the page. Names the text that is cut off, broken inside a word, or drawn over other text. */
+/** Runs in the page. Names the buttons and text that are cut off, broken inside a word, or drawn over other text. */
 function findLayoutFaults() {
   const SLACK = 2;
   const root = document.querySelector('[role="dialog"]') ?? document.body;
@@ -65,7 +65,7 @@ function findLayoutFaults() {
   function isCut({ element, boxes }, axis, sides) {
     for (const frame of ancestorsOf(element)) {
       if (scrolls(frame, axis)) return false;
-      const clips = getComputedStyle(frame)[`overflow${axis}`] !== 'visible';
+      const clips = frame.role === 'button' || getComputedStyle(frame)[`overflow${axis}`] !== 'visible';
       if (clips && boxes.some((box) => isOutside(box, frame.getBoundingClientRect(), sides))) return true;
     }
     return false;
@@ -78,16 +78,22 @@ function findLayoutFaults() {
     Math.min(a.right, b.right) - Math.max(a.left, b.left) > SLACK &&
     Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top) > 2 * SLACK;
 
-  const texts = [...root.querySelectorAll('[dir="auto"]')]
-    .filter((element) => element.checkVisibility({ opacityProperty: true, visibilityProperty: true }))
-    .filter((element) => !element.closest('[aria-hidden="true"]'))
-    .map((element) => {
-      const words = wordsOf(element);
-      const layer = ancestorsOf(element).find((frame) => scrolls(frame, 'Y'));
-      return { element, words, boxes: words.flat(), layer, name: `"${element.textContent.slice(0, 40)}"` };
-    });
+  const shown = (selector) =>
+    [...root.querySelectorAll(selector)]
+      .filter((element) => element.checkVisibility({ opacityProperty: true, visibilityProperty: true }))
+      .filter((element) => !element.closest('[aria-hidden="true"]'));
 
-  return texts.flatMap((text, index) => [
+  const pushedOut = shown('[role="button"]')
+    .filter((element) => isCut({ element, boxes: [element.getBoundingClientRect()] }, 'X', ['left', 'right']))
+    .map(({ ariaLabel }) => `pushed out: ${ariaLabel}`);
+
+  const texts = shown('[dir="auto"]').map((element) => {
+    const words = wordsOf(element);
+    const layer = ancestorsOf(element).find((frame) => scrolls(frame, 'Y'));
+    return { element, words, boxes: words.flat(), layer, name: `"${element.textContent.slice(0, 40)}"` };
+  });
+
+  const inText = texts.flatMap((text, index) => [
     ...(isCut(text, 'X', ['left', 'right']) || isCut(text, 'Y', ['top', 'bottom'])
       ? [`cut: ${text.name}`]
       : []),
@@ -100,6 +106,7 @@ function findLayoutFaults() {
       )
       .map(({ name }) => `overlap: ${text.name} and ${name}`),
   ]);
+  return [...pushedOut, ...inText];
 }
 
 export const layoutFaults = (page) => page.evaluate(findLayoutFaults);

@@ -1,17 +1,19 @@
+import { useContext } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { makeStyles, RADIUS, SPACE, useTheme } from '../theme/index.js';
-import { BAR_TEXT_SCALE } from '../utils/useLargeText.js';
+import { ButtonScaleContext } from '../utils/useLargeText.js';
 import AppText from './AppText.js';
 import Icon from './Icon';
 import Tappable from './Tappable.js';
 
 const TONES = { primary: 'onBrand', secondary: 'brand', plain: 'brand', danger: 'onExpired' };
 
-export default function Button({ label, icon, kind = 'primary', busy, disabled, inBar, style, ...props }) {
+export default function Button({ label, icon, kind = 'primary', busy, disabled, style, ...props }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const color = useTheme()[TONES[kind]];
+  const maxScale = useContext(ButtonScaleContext);
   return (
     <Tappable
       label={label}
@@ -24,7 +26,7 @@ export default function Button({ label, icon, kind = 'primary', busy, disabled, 
       <AppText
         variant={kind === 'plain' ? 'label' : 'strong'}
         tone={TONES[kind]}
-        maxFontSizeMultiplier={inBar ? BAR_TEXT_SCALE : undefined}
+        maxFontSizeMultiplier={maxScale}
         style={styles.label}
       >
         {label}

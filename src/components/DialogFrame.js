@@ -19,6 +19,6 @@ export default function DialogFrame({ title, message, children, footer }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACE.md, padding: SPACE.lg },
-  footer: { gap: SPACE.sm, padding: SPACE.lg, paddingTop: 0 },
+  content: { gap: SPACE.md, padding: SPACE.lg, paddingBottom: SPACE.sm },
+  footer: { gap: SPACE.xs, paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: SPACE.md },
 });

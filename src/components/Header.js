@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../theme/index.js';
-import { BAR_TEXT_SCALE } from '../utils/useLargeText.js';
+import { BAR_TEXT_SCALE, ButtonScaleContext } from '../utils/useLargeText.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 
@@ -23,7 +23,7 @@ export default function Header({ title, tone, back, actions }) {
       >
         {title}
       </AppText>
-      {actions}
+      <ButtonScaleContext value={BAR_TEXT_SCALE}>{actions}</ButtonScaleContext>
     </View>
   );
 }

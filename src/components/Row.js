@@ -21,6 +21,9 @@ export default function Row({
 }) {
   const colors = useTheme();
   const stacked = useLargeText();
+  // Large text needs the icon's room, or else the chevron's.
+  const showsIcon = Boolean(icon) && (!stacked || bubble !== undefined);
+  const showsChevron = onPress && !right && !acts && !danger && !(stacked && showsIcon);
   const Body = onPress ? Tappable : View;
   const shownValue = value != null && (
     <AppText tone="muted" style={!stacked && styles.value}>
@@ -30,9 +33,7 @@ export default function Row({
   return (
     <View style={[styles.row, stacked && styles.wrapping]}>
       <Body style={[styles.body, stacked && styles.wholeLine]} {...(onPress && { onPress })} {...props}>
-        {icon && (!stacked || bubble > 0) && (
-          <IconWell icon={icon} size={36} bubble={bubble} tone={danger ? 'expired' : 'brand'} />
-        )}
+        {showsIcon && <IconWell icon={icon} size={36} bubble={bubble} tone={danger ? 'expired' : 'brand'} />}
         <View style={styles.words}>
           <AppText variant="label" tone={danger ? 'expired' : acts ? 'brand' : 'text'}>
             {title}
@@ -45,9 +46,7 @@ export default function Row({
           {stacked && shownValue}
         </View>
         {!stacked && shownValue}
-        {onPress && !right && !acts && !danger && (
-          <Icon name="chevron-forward" size={18} color={colors.muted} />
-        )}
+        {showsChevron && <Icon name="chevron-forward" size={18} color={colors.muted} />}
       </Body>
       {right}
     </View>

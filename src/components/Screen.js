@@ -3,6 +3,7 @@ import { useContext } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, SPACE } from '../theme/index.js';
+import { BAR_TEXT_SCALE, ButtonScaleContext } from '../utils/useLargeText.js';
 import FieldScrollView from './FieldScrollView.js';
 import Header from './Header.js';
 import SyncBanner from './SyncBanner.js';
@@ -34,7 +35,11 @@ export default function Screen({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View style={styles.footer}>
+            <ButtonScaleContext value={BAR_TEXT_SCALE}>{footer}</ButtonScaleContext>
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );

@@ -12,10 +12,13 @@ export const closing =
 
 export const deleting = (item) => (item.deleted ? null : { action: 'deleted', fields: { deleted: true } });
 
+/** Catching up leaves an item alone once it has caught up, so a double tap counts as one. */
 export const renewing =
   (options) =>
   (item, { today }) =>
-    canRenew(item) ? { action: 'renewed', fields: renewalChanges(item, today, options) } : null;
+    canRenew(item) && !(options?.catchUp && item.date >= today)
+      ? { action: 'renewed', fields: renewalChanges(item, today, options) }
+      : null;
 
 /** Keeps only what really differs, so that a save with no change writes nothing. */
 export const editing = (wanted) => (item) => {

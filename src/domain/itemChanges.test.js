@@ -61,3 +61,10 @@ test('an expiry has no period', () => {
 test('restoring brings back a used or deleted item whole', () => {
   for (const rule of [closing('used'), deleting]) assert.deepEqual(after(restoring, after(rule, rent)), rent);
 });
+
+test('catching up twice is catching up once', () => {
+  const catchingUp = renewing({ catchUp: true });
+  const caughtUp = after(catchingUp, newItem({ ...FIELDS, date: '2026-09-15' }, 'manual', context));
+  assert.equal(caughtUp.date, '2027-01-15');
+  assert.equal(applyRule(catchingUp, caughtUp, context), null);
+});

@@ -3,7 +3,7 @@ import { reminderDayReader, snoozedReminder } from './reminders.js';
 import { HOUR_MS } from './zones.js';
 
 /** iOS keeps 64 pending notifications and drops the rest without a word. */
-export const MOST_PENDING = 60;
+const MOST_PENDING = 60;
 
 /** Phones refuse, or silently drop, a notification that is due sooner than this. */
 export const LEAD_MS = 5000;

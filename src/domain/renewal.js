@@ -39,7 +39,7 @@ export function periodsBehind(item, today) {
 
 /** The fields that renewing changes: one period on, or with `catchUp` as many as the item is behind. */
 export function renewalChanges(item, today, { catchUp = false } = {}) {
-  const periods = catchUp ? Math.max(1, periodsBehind(item, today)) : 1;
+  const periods = catchUp ? periodsBehind(item, today) : 1;
   return { date: dateAfter(item, periods), anchorDay: anchorDayOf(item), startDate: today };
 }
 

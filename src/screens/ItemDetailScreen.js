@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import Button from '../components/Button.js';
+import Deferred from '../components/Deferred.js';
 import ItemActionBar from '../components/detail/ItemActionBar.js';
 import ItemCalendar from '../components/detail/ItemCalendar.js';
 import ItemFacts from '../components/detail/ItemFacts.js';
@@ -56,15 +57,17 @@ export default function ItemDetailScreen({ navigation, route }) {
         />
       )}
       <ItemFacts item={item} />
-      {isActive(item) && <ItemReminders item={item} />}
-      {isActive(item) && <ItemCalendar item={item} />}
-      <ItemHistory item={item} />
-      <Button
-        kind="secondary"
-        icon="copy-outline"
-        label={t('detail.action.saveTemplate')}
-        onPress={() => navigation.navigate('TemplateForm', { itemId: id })}
-      />
+      <Deferred>
+        {isActive(item) && <ItemReminders item={item} />}
+        {isActive(item) && <ItemCalendar item={item} />}
+        <ItemHistory item={item} />
+        <Button
+          kind="secondary"
+          icon="copy-outline"
+          label={t('detail.action.saveTemplate')}
+          onPress={() => navigation.navigate('TemplateForm', { itemId: id })}
+        />
+      </Deferred>
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import Button from '../components/Button.js';
 import Card from '../components/Card.js';
 import DateField from '../components/DateField.js';
+import Deferred from '../components/Deferred.js';
 import { choose } from '../components/dialogs.js';
 import EmptyState from '../components/EmptyState.js';
 import PhotoField from '../components/PhotoField.js';
@@ -68,9 +69,7 @@ function ItemForm({ navigation, item, known, fromTemplate }) {
       title={t(item ? 'form.editTitle' : 'form.newTitle')}
       actions={
         !item &&
-        templates.length > 0 && (
-          <Button kind="plain" label={t('form.add.template')} onPress={applyTemplate} inBar />
-        )
+        templates.length > 0 && <Button kind="plain" label={t('form.add.template')} onPress={applyTemplate} />
       }
       form={form}
       changed={Boolean(newPhoto)}
@@ -90,13 +89,15 @@ function ItemForm({ navigation, item, known, fromTemplate }) {
         <NoRemindersNote form={form} />
         <KindFields form={form} />
       </Card>
-      <DetailFields form={form} />
-      <Card>
-        <PhotoField
-          value={newPhoto ?? { handle: item?.photoHandle, itemId: item?.id }}
-          onChange={setNewPhoto}
-        />
-      </Card>
+      <Deferred>
+        <DetailFields form={form} />
+        <Card>
+          <PhotoField
+            value={newPhoto ?? { handle: item?.photoHandle, itemId: item?.id }}
+            onChange={setNewPhoto}
+          />
+        </Card>
+      </Deferred>
     </FormScreen>
   );
 }

@@ -14,17 +14,19 @@ import ReminderStatus from '../components/settings/ReminderStatus.js';
 import SyncSettings from '../components/settings/SyncSettings.js';
 import { selectProfile } from '../redux/selectors.js';
 import { SPACE } from '../theme/index.js';
+import { useLargeText } from '../utils/useLargeText.js';
 
 export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
   const profile = useSelector(selectProfile);
+  const largeText = useLargeText();
   const open = (screen) => () => navigation.navigate(screen);
   return (
     <Screen title={t('tabs.settings')} back={false}>
       <Card padded={false}>
         {profile && (
           <View style={styles.profile}>
-            <IconWell icon="person-outline" size={56} />
+            {!largeText && <IconWell icon="person-outline" size={56} />}
             <View style={styles.names}>
               <AppText variant="heading">{profile.displayName}</AppText>
               <AppText tone="muted">{profile.email}</AppText>

@@ -25,7 +25,7 @@ export default function SignInScreen() {
     <ScrollView style={{ marginTop: top, marginBottom: bottom }} contentContainerStyle={styles.page}>
       <View style={styles.welcome}>
         <Image source={logo} aria-hidden style={styles.logo} />
-        <AppText variant="display" tone="brand" role="heading" aria-level={1}>
+        <AppText variant="display" tone="brand" role="heading" aria-level={1} style={styles.centred}>
           {t('common.appName')}
         </AppText>
         <AppText tone="muted" style={styles.centred}>

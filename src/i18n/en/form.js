@@ -19,7 +19,7 @@ export default {
   },
   placeholders: {
     name: 'Milk, passport, car insurance…',
-    date: '14 Mar 27, 03/2028, 2w…',
+    date: 'Such as 14 Mar 27 or 2w',
     category: 'Choose or type one',
     location: 'Fridge, bathroom cabinet…',
     unit: 'Jars, rolls, doses…',

@@ -6,6 +6,7 @@ import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import Screen from '../../components/Screen.js';
 import { askBeforePageCloses } from '../../services/pageClosing';
+import { BAR_TEXT_SCALE } from '../../utils/useLargeText.js';
 import { askToDiscard } from './askToDiscard.js';
 
 /**
@@ -40,7 +41,7 @@ export default function FormScreen({ form, changed, onSave, onSaved, ...screen }
   const footer = (
     <>
       {form.faulty.length > 0 && (
-        <AppText variant="label" tone="expired">
+        <AppText variant="label" tone="expired" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
           {t('form.check', { fields: form.faulty.map((name) => t(`form.fields.${name}`)).join(', ') })}
         </AppText>
       )}
