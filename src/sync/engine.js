@@ -1,5 +1,4 @@
 import { Mutex } from 'async-mutex';
-import { countByPerson } from '../db/recordTypes.js';
 import { createCursor } from './cursor.js';
 import { ensurePrivateSpace, hasPrivateSpace } from './privateSpace.js';
 import { dropServerCopy, requeueEverything } from './startOver.js';
@@ -10,23 +9,11 @@ const ignore = () => undefined;
 /** Keeps a local store and the server in step. docs/sync.md gives the rules and their reasons. */
 export function createSyncEngine({ store, api, cursors, now, onNotice = ignore, onProgress = ignore }) {
   const cursor = createCursor({ store, cursors });
+  const link = { store, api, cursor, now, onNotice, onProgress };
   const turns = new Mutex();
 
-  async function exchange(progress) {
+  async function exchange() {
     const wasReadOnly = store.state().readOnly;
-    const count = (field, amount) => {
-      progress[field] += amount;
-      if (amount > 0) onProgress({ ...progress });
-    };
-    const link = {
-      store,
-      api,
-      cursor,
-      now,
-      onNotice,
-      onSent: (changes) => count('sent', countByPerson(changes)),
-      onReceived: (page) => count('received', page.items.length),
-    };
 
     // Never the other way round: an answer that came after a pull could bring back what the pull removed.
     await pushQueue(link);
@@ -38,14 +25,13 @@ export function createSyncEngine({ store, api, cursors, now, onNotice = ignore, 
   }
 
   async function exchangeOrStartOver() {
-    const progress = { sent: 0, received: 0 };
     try {
-      await exchange(progress);
+      await exchange();
     } catch (error) {
       if (error.code === 'epoch_changed') await cursor.commitWith(error.body.cursor, requeueEverything);
       else if (error.code === 'bad_cursor') await cursor.commitWith(null, ignore);
       else throw error;
-      await exchange(progress);
+      await exchange();
     }
   }
 

@@ -19,6 +19,12 @@ async function timed(now, call) {
 
 const letRequestLeave = () => new Promise((resolve) => setTimeout(resolve, 0));
 
+/** As `Promise.all`, but a failure leaves no work under way. */
+async function allOnceSettled(promises) {
+  await Promise.allSettled(promises);
+  return Promise.all(promises);
+}
+
 const AS_SENT = { status: 200 };
 const wentInAsSent = ({ status, record }) => status === 200 && !record;
 
@@ -38,8 +44,30 @@ async function fileAccepted(store) {
   await store.commit(file, { repeatable: () => true });
 }
 
+/**
+ * Resolves to whether more changes wait. The next push lets the server forget these ids, so their answers
+ * must be on disk before it leaves. If no change waits, the commit that adds one sees to that.
+ */
+async function takeAnswers({ store, onNotice }, changes, { reply, learnOffset }, { isHurried }) {
+  let isLast;
+  async function repeatable(sqlite) {
+    isLast = await isNewest(sqlite, changes.at(-1));
+    return isLast;
+  }
+  function take(draft) {
+    learnOffset(draft);
+    if (!isHurried || !reply.results.every(wentInAsSent)) return applyAnswers(draft, changes, reply.results);
+    draft.state.acceptedCount = changes.length;
+    return [];
+  }
+  for (const notice of await store.commit(take, { repeatable })) onNotice(notice);
+  return !isLast;
+}
+
 /** Sends the queue, oldest first, until it is empty. */
-export async function pushQueue({ store, api, cursor, now, onNotice, onSent }) {
+export async function pushQueue(link) {
+  const { store, api, cursor, now } = link;
+
   async function pack(range) {
     const changes = await store.read((sqlite) => readOldestChanges(sqlite, range));
     if (changes.length === 0) return null;
@@ -58,46 +86,33 @@ export async function pushQueue({ store, api, cursor, now, onNotice, onSent }) {
   let batch = await pack();
   while (batch) {
     const { changes, send } = batch;
-    const answered = timed(now, send);
-    const packed = workAhead(changes);
-    await Promise.allSettled([answered, packed]);
-    const next = await packed;
-    const { reply, learnOffset } = await answered;
-
-    function takeAnswers(draft) {
-      learnOffset(draft);
-      if (!next || !reply.results.every(wentInAsSent)) return applyAnswers(draft, changes, reply.results);
-      draft.state.acceptedCount = changes.length;
-      return [];
-    }
-    // The next push lets the server forget these ids, so their answers must be on disk before it leaves.
-    // If no change follows them, the commit that adds one sees to that.
-    let isDone = false;
-    const repeatable = async (sqlite) => (isDone = await isNewest(sqlite, changes.at(-1)));
-    const notices = await store.commit(takeAnswers, { repeatable });
-    for (const notice of notices) onNotice(notice);
-    onSent(changes);
-    batch = isDone ? null : (next ?? (await pack()));
+    const [next, answer] = await allOnceSettled([workAhead(changes), timed(now, send)]);
+    const moreWait = await takeAnswers(link, changes, answer, { isHurried: Boolean(next) });
+    batch = moreWait && (next ?? (await pack()));
   }
 }
 
 /** Pulls until the server has no more, and resolves to the last page. */
-export async function pullPages({ api, cursor, now, onReceived }) {
+export async function pullPages({ api, cursor, now, onProgress }) {
   const askFrom = (since) => timed(now, () => api.pull(since));
-  let coming = askFrom(await cursor.read());
-  for (;;) {
-    const { reply: page, learnOffset } = await coming;
-    // The next page travels while this one is written.
-    coming = page.more ? askFrom(page.cursor) : null;
-    async function takePage(draft) {
+  let received = 0;
+
+  async function takePage({ reply: page, learnOffset }) {
+    async function take(draft) {
       learnOffset(draft);
       await applyPage(draft, page);
       if (!page.more) Object.assign(draft.state, { synced: true, lastSyncedAt: now() });
     }
-    const written = cursor.commitWith(page.cursor, takePage, { repeatable: true });
-    await Promise.allSettled([written, coming]);
-    await written;
-    onReceived(page);
-    if (!page.more) return page;
+    await cursor.commitWith(page.cursor, take, { repeatable: true });
+    received += page.items.length;
+    if (page.items.length > 0) onProgress({ received });
   }
+
+  let answer = await askFrom(await cursor.read());
+  while (answer.reply.more) {
+    // The next page travels while this one is written.
+    [, answer] = await allOnceSettled([takePage(answer), askFrom(answer.reply.cursor)]);
+  }
+  await takePage(answer);
+  return answer.reply;
 }
