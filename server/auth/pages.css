@@ -1,3 +1,4 @@
+/* The colours of src/theme/palettes.js, which the server may not import. */
 :root {
   color-scheme: light dark;
   --page: #f5f5f5;
@@ -12,14 +13,14 @@
 
 @media (prefers-color-scheme: dark) {
   :root {
-    --page: #121412;
-    --card: #1e211e;
-    --text: #ececec;
-    --muted: #b0b5b0;
-    --outline: #7d837d;
+    --page: #121512;
+    --card: #1d211d;
+    --text: #ecefec;
+    --muted: #a9b1a9;
+    --outline: #7c857c;
     --brand: #81c784;
-    --on-brand: #0c2a0e;
-    --danger: #ff9e96;
+    --on-brand: #0c2410;
+    --danger: #ffb4ab;
   }
 }
 

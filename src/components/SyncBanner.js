@@ -1,25 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { selectReadOnly, selectUnsent } from '../redux/selectors.js';
+import { selectReadOnly, selectRefused, selectUnsent } from '../redux/selectors.js';
 import { signIn } from '../redux/sessionActions.js';
 import { useSyncStatus } from '../redux/syncStatus.js';
 import { SPACE } from '../theme/index.js';
 import Banner from './Banner.js';
 
-/** Says that the device is read-only, or, unless `quiet`, that it is not syncing. */
+/** Says that the device is read-only, or, unless `quiet`, that it is not syncing or holds refused items. */
 export default function SyncBanner({ quiet }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const readOnly = useSelector(selectReadOnly);
   const count = useSelector(selectUnsent);
+  const refused = useSelector(selectRefused).length;
   const { offline, failed } = useSyncStatus();
 
   if (readOnly) {
     return (
       <Banner
         icon="lock-closed-outline"
-        tone="expired"
         message={[t(`sync.${readOnly}`), count > 0 && t('sync.unsent', { count })].filter(Boolean).join(' ')}
         actionLabel={t('sync.signInAgain')}
         onAction={() => dispatch(signIn())}
@@ -27,10 +29,27 @@ export default function SyncBanner({ quiet }) {
       />
     );
   }
-  if (quiet || !(offline || failed)) return null;
-  const parts = [t(offline ? 'sync.offline' : 'sync.failed'), count > 0 && t('sync.waiting', { count })];
+  if (quiet) return null;
+  if (offline || failed) {
+    const parts = [t(offline ? 'sync.offline' : 'sync.failed'), count > 0 && t('sync.waiting', { count })];
+    return (
+      <Banner
+        icon="cloud-offline-outline"
+        message={parts.filter(Boolean).join(' · ')}
+        style={styles.banner}
+      />
+    );
+  }
+  // A refused item is in no list and has no reminders, and its message may have come with nobody looking.
+  if (refused === 0) return null;
   return (
-    <Banner icon="cloud-offline-outline" message={parts.filter(Boolean).join(' · ')} style={styles.banner} />
+    <Banner
+      icon="alert-circle-outline"
+      message={t('sync.refusedItems', { count: refused })}
+      actionLabel={t('sync.review')}
+      onAction={() => navigation.navigate('Refused')}
+      style={styles.banner}
+    />
   );
 }
 

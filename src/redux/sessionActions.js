@@ -2,6 +2,7 @@ import { endSession, eraseAccount, startSession, storePushToken } from '../api/a
 import { setToken } from '../api/client.js';
 import { t } from '../i18n/index.js';
 import { askForIdToken } from '../services/googleSignIn.js';
+import { forgetOpenScreen } from '../services/openScreenAddress';
 import { savedSession, thisDevice } from '../services/savedSession.js';
 import { closeAccount, leaveAccount, openAccount } from './accountLifecycle.js';
 import { explainFailure } from './explainFailure.js';
@@ -77,16 +78,11 @@ export const signOut =
     await scheduler?.stop();
     await Promise.allSettled([endSession()]);
     await dispatch(leaveAccount());
+    forgetOpenScreen();
   };
 
-/** Resolves to whether the account is gone, after showing why if it is not. */
 export const deleteAccount = () => async (dispatch) => {
-  try {
-    await eraseAccount();
-  } catch (error) {
-    dispatch(showToast(explainFailure(error)));
-    return false;
-  }
+  await eraseAccount();
   await dispatch(leaveAccount({ erase: true, message: t('sync.accountDeleted') }));
-  return true;
+  forgetOpenScreen();
 };

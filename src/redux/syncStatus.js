@@ -9,12 +9,5 @@ const followNetwork = (listener) => onlineManager.subscribe(listener);
 export function useSyncStatus() {
   const query = useQuery({ ...SYNC_QUERY, queryFn: skipToken });
   const online = useSyncExternalStore(followNetwork, () => onlineManager.isOnline());
-  return {
-    offline: !online || Boolean(query.error?.unreachable),
-    failed: Boolean(query.error),
-    // A getter, so that only the screens which read it are drawn again at each poll.
-    get syncing() {
-      return query.isFetching;
-    },
-  };
+  return { offline: !online || Boolean(query.error?.unreachable), failed: Boolean(query.error) };
 }

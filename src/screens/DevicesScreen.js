@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Platform } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { listDevices, signOutDevice } from '../api/devices.js';
 import AppText from '../components/AppText.js';
@@ -18,7 +18,7 @@ import { formatMoment } from '../i18n/format.js';
 import { explainFailure } from '../redux/explainFailure.js';
 import { deviceAdmitted, leaveDeviceLimit } from '../redux/sessionActions.js';
 import { showToast } from '../redux/slices/toastSlice.js';
-import { useTheme } from '../theme/index.js';
+import { SPACE, useTheme } from '../theme/index.js';
 
 const queryKey = ['devices'];
 
@@ -35,7 +35,7 @@ export default function DevicesScreen({ navigation }) {
     enabled: useIsFocused(),
     staleTime: 0,
     gcTime: 0,
-    retry: false,
+    refetchOnReconnect: true,
   });
   const removal = useMutation({
     mutationFn: ({ id }) => signOutDevice(id),
@@ -48,6 +48,7 @@ export default function DevicesScreen({ navigation }) {
       refetch();
     },
   });
+  const leaving = useMutation({ mutationFn: () => dispatch(leaveDeviceLimit()) });
 
   const admitted = limited && data?.deviceLimitReached === false;
   useEffect(() => {
@@ -72,6 +73,9 @@ export default function DevicesScreen({ navigation }) {
     if (agreed) removal.mutate(device);
   }
 
+  // With one device in the way, signing it out is the screen's main action.
+  const inTheWay = limited && data?.devices.length === 1 && !admitted && data.devices[0];
+
   const renderDevice = (device) => (
     <Row
       key={device.id}
@@ -80,7 +84,8 @@ export default function DevicesScreen({ navigation }) {
       subtitle={t('settings.devices.lastSeen', { moment: formatMoment(device.lastSeen) })}
       value={device.current ? t('settings.devices.current') : undefined}
       right={
-        !device.current && (
+        !device.current &&
+        !inTheWay && (
           <Button
             kind="plain"
             label={t('settings.devices.signOut')}
@@ -99,7 +104,23 @@ export default function DevicesScreen({ navigation }) {
       back={!limited}
       footer={
         limited && (
-          <Button kind="plain" label={t('common.cancel')} onPress={() => dispatch(leaveDeviceLimit())} />
+          <>
+            {inTheWay && (
+              <Button
+                label={t('settings.devices.signOutNamed', { name: inTheWay.name })}
+                busy={removal.isPending}
+                disabled={leaving.isPending}
+                onPress={() => askToSignOut(inTheWay)}
+              />
+            )}
+            <Button
+              kind="plain"
+              label={t('common.cancel')}
+              busy={leaving.isPending}
+              disabled={removal.isPending}
+              onPress={() => leaving.mutate()}
+            />
+          </>
         )
       }
     >
@@ -110,7 +131,7 @@ export default function DevicesScreen({ navigation }) {
           title={t('settings.devices.failed')}
           message={explainFailure(error)}
           actionLabel={t('common.retry')}
-          onAction={() => refetch()}
+          onAction={error.status === 401 ? undefined : () => refetch()}
         />
       )}
       {data && (
@@ -121,13 +142,15 @@ export default function DevicesScreen({ navigation }) {
               message={t('settings.devices.limited', { count: data.limit })}
             />
           )}
-          <Card>
-            <AppText variant="strong">
-              {t('settings.devices.count', { used: data.devices.length, count: data.limit })}
-            </AppText>
-            <Meter fraction={data.devices.length / data.limit} />
+          <Card padded={false}>
+            <View style={styles.usage}>
+              <AppText variant="strong">
+                {t('settings.devices.count', { used: data.devices.length, count: data.limit })}
+              </AppText>
+              <Meter fraction={data.devices.length / data.limit} />
+            </View>
+            {[...data.devices].sort((a, b) => b.current - a.current).map(renderDevice)}
           </Card>
-          <Card padded={false}>{data.devices.map(renderDevice)}</Card>
           {data.limit === 1 && (
             <Button
               kind="secondary"
@@ -140,3 +163,5 @@ export default function DevicesScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ usage: { gap: SPACE.sm, padding: SPACE.lg, paddingBottom: SPACE.sm } });

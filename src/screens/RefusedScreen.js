@@ -48,8 +48,20 @@ function RefusedItem({ entry: { id, code, item } }) {
         subtitle={`${formatDay(item.date)}\n${reason}`}
       />
       <View style={styles.actions}>
-        <Button kind="plain" label={t('settings.refused.discard')} onPress={discard} />
-        <Button once kind="plain" label={t('settings.refused.keep')} onPress={keep} />
+        <Button
+          kind="plain"
+          label={t('settings.refused.discard')}
+          aria-label={t('settings.refused.discardNamed', { name: item.name })}
+          onPress={discard}
+        />
+        <Button
+          once
+          kind="plain"
+          label={t('settings.refused.keep')}
+          aria-label={t('settings.refused.keepNamed', { name: item.name })}
+          disabled={!space}
+          onPress={keep}
+        />
       </View>
     </Card>
   );

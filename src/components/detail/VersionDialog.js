@@ -10,6 +10,8 @@ import AppText from '../AppText.js';
 import Button from '../Button.js';
 import DialogFrame from '../DialogFrame.js';
 
+const stateOf = (item) => (item.deleted ? 'deleted' : item.state);
+
 /** Shows what restoring an overwritten version would change, before it does. */
 export default function VersionDialog({ id, version, close }) {
   const { t } = useTranslation();
@@ -60,6 +62,9 @@ export default function VersionDialog({ id, version, close }) {
           </AppText>
         </View>
       ))}
+      {stateOf(version) !== stateOf(item) && (
+        <AppText tone="muted">{t(`detail.version.was.${stateOf(version)}`)}</AppText>
+      )}
     </DialogFrame>
   );
 }

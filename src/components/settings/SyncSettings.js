@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { formatMoment } from '../../i18n/format.js';
 import { selectLastSyncedAt, selectRefused, selectUnsent } from '../../redux/selectors.js';
 import { syncNow } from '../../redux/sessionActions.js';
 import { showToast } from '../../redux/slices/toastSlice.js';
-import { useSyncStatus } from '../../redux/syncStatus.js';
 import Button from '../Button.js';
 import Card from '../Card.js';
 import Row from '../Row.js';
@@ -17,17 +17,18 @@ export default function SyncSettings() {
   const lastSyncedAt = useSelector(selectLastSyncedAt);
   const unsent = useSelector(selectUnsent);
   const refused = useSelector(selectRefused).length;
-  const { syncing } = useSyncStatus();
+  const [syncing, setSyncing] = useState(false);
 
   async function sync() {
+    setSyncing(true);
     const finished = await dispatch(syncNow());
+    setSyncing(false);
     dispatch(showToast(t(finished ? 'settings.sync.done' : 'settings.sync.failed')));
   }
 
   const subtitle = [
     lastSyncedAt ? formatMoment(lastSyncedAt) : t('settings.sync.never'),
     unsent > 0 && t('sync.waiting', { count: unsent }),
-    syncing && unsent > 0 && t('settings.sync.running'),
   ];
   return (
     <Card padded={false}>
@@ -35,7 +36,7 @@ export default function SyncSettings() {
         icon={unsent > 0 ? 'cloud-upload-outline' : 'cloud-done-outline'}
         title={t('settings.sync.last')}
         subtitle={subtitle.filter(Boolean).join(' · ')}
-        right={<Button kind="plain" label={t('settings.sync.now')} onPress={sync} />}
+        right={<Button kind="plain" label={t('settings.sync.now')} busy={syncing} onPress={sync} />}
       />
       <Row
         icon="phone-portrait-outline"

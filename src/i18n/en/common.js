@@ -100,7 +100,7 @@ export default {
   sync: {
     offline: 'Offline – changes will sync',
     waiting: '{{count}} waiting',
-    failed: 'Sync failed and will be tried again.',
+    failed: 'Sync failed and will be tried again',
     signed_out: 'This device was signed out, so it is read-only and its reminders are off.',
     unknown_session: 'The server no longer knows this sign-in, so this device is read-only.',
     unsent_one: '{{count}} change is unsent.',
@@ -110,7 +110,10 @@ export default {
     tier: 'Your plan does not include part of that change. The rest was saved.',
     conflict: 'A newer change from another device was kept. An item’s history holds your version.',
     not_empty: 'That space was not deleted, because it still holds items.',
-    refused: 'A change was refused. Refused items are in Settings, under “Couldn’t sync”.',
+    refused: 'The server did not accept a change.',
+    refusedItems_one: 'Couldn’t sync 1 item',
+    refusedItems_other: 'Couldn’t sync {{count}} items',
+    review: 'Review',
   },
   recovery: {
     title: 'Something went wrong',

@@ -55,7 +55,13 @@ export default {
   },
   version: {
     differs: 'A later change replaced this version. Restoring it changes:',
-    same: 'The item already matches this version.',
+    same: 'The item’s details already match this version.',
+    was: {
+      active: 'This version was still in use. Restoring its details does not bring the item back.',
+      used: 'This version was marked used. Mark the item used again if that still holds.',
+      wasted: 'This version was marked wasted. Mark the item wasted again if that still holds.',
+      deleted: 'This version was deleted. Delete the item again if that still holds.',
+    },
     change: '{{from}} → {{to}}',
     photo: 'Current photo',
     otherPhoto: 'Another photo',

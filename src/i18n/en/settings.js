@@ -16,7 +16,6 @@ export default {
   sync: {
     title: 'Sync',
     now: 'Sync now',
-    running: 'Syncing…',
     last: 'Last synced',
     never: 'Not synced yet',
     done: 'Everything is synced',
@@ -28,15 +27,15 @@ export default {
     title: 'Sign out?',
     message: 'Your items stay in your account. This device forgets its copy, and its reminders stop.',
     unsent_one:
-      '1 change has not been sent. It waits on this device until you sign in here again, and reminders stop.',
+      '1 change has not been sent. It will wait on this device until you sign in here again. Your reminders will stop.',
     unsent_other:
-      '{{count}} changes have not been sent. They wait on this device until you sign in here again, and reminders stop.',
+      '{{count}} changes have not been sent. They will wait on this device until you sign in here again. Your reminders will stop.',
   },
   deleteAccount: {
     label: 'Delete account',
     title: 'Delete your account?',
     message:
-      "This removes your profile, spaces, items, photos and memberships for good. Items in other people's shared spaces stay, credited to “Former member”.",
+      'This removes your profile, spaces, items, photos and memberships for good. Items in other people’s shared spaces stay, credited to “Former member”.',
     word: 'DELETE',
     prompt: 'Type {{word}} to confirm',
   },
@@ -62,7 +61,7 @@ export default {
     failed: 'Devices could not be loaded',
   },
   refused: {
-    title: "Couldn't sync",
+    title: 'Couldn’t sync',
     intro: 'The server did not take these items. Keep one as a new private item, or discard it.',
     empty: 'Nothing was refused',
     emptyHint: 'An item that the server does not take waits here for you.',
@@ -70,10 +69,12 @@ export default {
     kept: '{{name}} saved in {{space}}',
     discard: 'Discard',
     discardTitle: 'Discard {{name}}?',
+    discardNamed: 'Discard {{name}}',
+    keepNamed: 'Save as new item: {{name}}',
     discardMessage: 'This version is only on this device, and cannot be brought back.',
     reason: {
       forbidden: 'You no longer have access to its space.',
-      read_only: "The owner's family plan has ended.",
+      read_only: 'The owner’s family plan has ended.',
       space_deleted: 'Its space was deleted.',
       purged: 'It was deleted more than 30 days ago.',
       too_many_items: 'The account holds as many items as it can.',

@@ -1,0 +1,2 @@
+/** A phone has no address bar, so the next sign-in opens Home by itself. */
+export function forgetOpenScreen() {}
