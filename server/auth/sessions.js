@@ -2,7 +2,7 @@ import { lockHouseholds, withAccountDetails } from '../accounts/accounts.js';
 import { transact } from '../db/database.js';
 import { prepared } from '../db/prepared.js';
 import { HttpError } from '../http/errors.js';
-import { householdSpacesIn, withHouseholdSpaces } from '../sync/spaces.js';
+import { householdSpaces } from '../sync/spaces.js';
 import { digestOf, randomToken } from '../tokens.js';
 
 const WHY_NOT = {
@@ -18,21 +18,20 @@ const sessionRows = prepared((db, tokenHash) =>
     .leftJoin('devices', 'devices.key', 'sessions.deviceKey')
     .leftJoin('accounts', 'accounts.id', 'devices.accountId')
     .$call(withAccountDetails)
-    .$call(withHouseholdSpaces)
+    .select((eb) => householdSpaces(db, eb).as('householdSpaces'))
     .select(['endedAs', 'deviceKey', 'devices.id as deviceId', 'active', 'lastSeen', 'lastSyncedAt'])
     .where('tokenHash', '=', tokenHash),
 );
 
 /** `{ account, device }` for a live session, and `{ refusal }` for any other. */
 export async function findSession(db, tokenHash) {
-  const rows = tokenHash ? await sessionRows(db, tokenHash) : [];
-  const [row] = rows;
+  const [row] = tokenHash ? await sessionRows(db, tokenHash) : [];
   if (!row || row.endedAs) {
     const code = row?.endedAs ?? 'unknown_session';
     return { refusal: new HttpError(401, code, WHY_NOT[code]) };
   }
   const { deviceKey: key, deviceId: id, active, lastSeen, lastSyncedAt } = row;
-  const account = Object.assign(row, { householdSpaces: householdSpacesIn(rows) });
+  const account = Object.assign(row, { householdSpaces: JSON.parse(row.householdSpaces) });
   return { account, device: { key, id, limited: !active, lastSeen, lastSyncedAt } };
 }
 

@@ -1,3 +1,7 @@
+import * as postgres from 'kysely/helpers/postgres';
+import * as sqlite from 'kysely/helpers/sqlite';
+import { isPostgres } from '../db/database.js';
+
 export const SPACE_COLUMNS = [
   'id',
   'name',
@@ -11,8 +15,6 @@ export const SPACE_COLUMNS = [
   'liveItems',
   'head',
 ];
-
-const ALIASES = SPACE_COLUMNS.map((column) => [column, `space_${column}`]);
 
 export const canSee = (space, account) =>
   !space.deleted &&
@@ -29,17 +31,13 @@ export const spaceRecordOf = ({ id, name, icon, ownerId, familyId, createdAt, up
   deleted: Boolean(deleted),
 });
 
-/** Gives a query from `withAccountDetails` a row for each space of the account and of its family's owner. */
-export const withHouseholdSpaces = (query) =>
-  query
-    .leftJoin('spaces', (join) =>
-      join.on((eb) => eb('spaces.ownerId', 'in', [eb.ref('accounts.id'), eb.ref('families.ownerId')])),
-    )
-    .select(ALIASES.map(([column, alias]) => `spaces.${column} as ${alias}`))
+/** For a query from `withAccountDetails`: the spaces of the account and of its family's owner, as JSON text. */
+export function householdSpaces(db, eb) {
+  const spaces = eb
+    .selectFrom('spaces')
+    .select(SPACE_COLUMNS.map((column) => `spaces.${column}`))
+    .where('spaces.ownerId', 'in', [eb.ref('accounts.id'), eb.ref('families.ownerId')])
     .orderBy('spaces.createdAt')
     .orderBy('spaces.id');
-
-export function householdSpacesIn(rows) {
-  const spaceIn = (row) => Object.fromEntries(ALIASES.map(([column, alias]) => [column, row[alias]]));
-  return rows.map(spaceIn).filter((space) => space.id !== null);
+  return eb.cast((isPostgres(db) ? postgres : sqlite).jsonArrayFrom(spaces), 'text');
 }
