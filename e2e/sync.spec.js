@@ -147,11 +147,16 @@ test('an edit that lost a conflict is restored from the history', async ({
   const other = await server.signIn('Owner');
   const [milk] = await storedItems(other);
   await editOffline(page, 'Milk');
+  await button(page, 'Mark used').click();
+  await expect(shown(page, 'Milk marked used')).toBeVisible();
   await other.save('item', { ...milk, quantity: 5, updatedAt: Date.now() + 1000 }, milk.updatedAt);
   await context.setOffline(false);
 
-  await button(page, 'Restore').click();
-  await expect(dialog(page)).toContainText('5 → 2');
+  await expect(shown(page, 'Milk was changed later on another device')).toBeVisible();
+  await expect(shown(page, 'Overwritten version')).toHaveCount(2);
+  await button(page, 'Restore').first().click();
+  await expect(dialog(page)).toContainText(/5 → 2.*This version was marked used/);
+  await expectAccessible(page);
   await button(page, 'Restore this version').click();
   await expect.poll(() => storedItems(other)).toMatchObject([{ quantity: 2 }]);
 });

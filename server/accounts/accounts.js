@@ -4,8 +4,8 @@ import { progressSchema, settingsSchema } from '../../src/domain/records.js';
 import { TIERS } from '../../src/domain/tiers.js';
 import { isPostgres } from '../db/database.js';
 
-export const FIRST_SETTINGS = { ...DEFAULT_SETTINGS, updatedAt: 0 };
-export const FIRST_PROGRESS = { streakDays: 0, lastStreakDate: null, mood: 'content', xp: 0, updatedAt: 0 };
+const FIRST_SETTINGS = { ...DEFAULT_SETTINGS, updatedAt: 0 };
+const FIRST_PROGRESS = { streakDays: 0, lastStreakDate: null, mood: 'content', xp: 0, updatedAt: 0 };
 
 const tierSchema = z.enum(Object.keys(TIERS));
 

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
-export const scriptPath = (name) => fileURLToPath(new URL(`../${name}`, import.meta.url));
+const scriptPath = (name) => fileURLToPath(new URL(`../${name}`, import.meta.url));
 
 /** The server as an operator runs it, in a process of its own, on a free loopback port. */
 export async function spawnServer(env) {

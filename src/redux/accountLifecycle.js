@@ -6,11 +6,11 @@ import { syncCalls } from '../api/sync.js';
 import { openLocalStore } from '../db/localStore.js';
 import { t } from '../i18n/index.js';
 import { waitForDatabase } from '../services/launch';
+import { forgetOpenScreen } from '../services/openScreenAddress';
 import { savedSession } from '../services/savedSession.js';
 import { createSyncEngine } from '../sync/engine.js';
 import { createSyncScheduler } from '../sync/scheduler.js';
-import { selectActiveItems, selectRefused, selectSynced, selectUnsent } from './selectors.js';
-import { selectWaitingPhotos } from './slices/photosSlice.js';
+import { selectActiveItems, selectRefused, selectSynced } from './selectors.js';
 import { committed } from './slices/recordsSlice.js';
 import { askForReminders, cancelReminders } from './slices/remindersSlice.js';
 import {
@@ -21,12 +21,15 @@ import {
   otherTabFound,
 } from './slices/sessionSlice.js';
 import { showToast } from './slices/toastSlice.js';
-import { SYNC_QUERY } from './syncStatus.js';
-
-const WORDED_NOTICES = ['tier', 'conflict', 'not_empty'];
+import { selectUnsentWithPhotos, SYNC_QUERY } from './syncStatus.js';
 
 const databaseOf = (accountId) => `account-${accountId}.db`;
 const now = () => Date.now();
+
+function wordsFor({ code, type, record }) {
+  if (code === 'conflict' && type === 'item') return t('sync.notice.itemConflict', { name: record.name });
+  return t([`sync.notice.${code}`, 'sync.notice.other']);
+}
 
 const runSync = () => async (dispatch, getState, services) => {
   const { engine, queryClient } = services;
@@ -61,8 +64,8 @@ export const openAccount =
       cursors: AsyncStorage,
       now,
       onProgress: ({ received }) => dispatch(itemsReceived(received)),
-      onNotice({ code }) {
-        const message = t(`sync.${WORDED_NOTICES.includes(code) ? code : 'refused'}`);
+      onNotice(notice) {
+        const message = wordsFor(notice);
         if (getState().toast?.message !== message) dispatch(showToast(message));
       },
     });
@@ -90,14 +93,19 @@ export const leaveAccount =
   ({ erase, message } = {}) =>
   async (dispatch, getState, { accountId }) => {
     if (!accountId) return;
-    const state = getState();
-    const owed =
-      selectUnsent(state) + selectRefused(state).length + Object.keys(selectWaitingPhotos(state)).length;
+    let owed;
     await dispatch(cancelReminders());
-    await dispatch(closeAccount((engine) => engine.forgetServerCopy()));
+    await dispatch(
+      closeAccount(async (engine) => {
+        await engine.forgetServerCopy();
+        // Counted last, when no edit can follow.
+        owed = selectUnsentWithPhotos(getState()) + selectRefused(getState()).length;
+      }),
+    );
     if (erase || owed === 0) await deleteDatabaseAsync(databaseOf(accountId));
     await savedSession.clear();
     setToken(null);
     dispatch(noSessionFound());
+    forgetOpenScreen();
     if (message) dispatch(showToast(message));
   };

@@ -2,7 +2,6 @@ import { endSession, eraseAccount, startSession, storePushToken } from '../api/a
 import { setToken } from '../api/client.js';
 import { t } from '../i18n/index.js';
 import { askForIdToken } from '../services/googleSignIn.js';
-import { forgetOpenScreen } from '../services/openScreenAddress';
 import { savedSession, thisDevice } from '../services/savedSession.js';
 import { closeAccount, leaveAccount, openAccount } from './accountLifecycle.js';
 import { explainFailure } from './explainFailure.js';
@@ -78,11 +77,9 @@ export const signOut =
     await scheduler?.stop();
     await Promise.allSettled([endSession()]);
     await dispatch(leaveAccount());
-    forgetOpenScreen();
   };
 
 export const deleteAccount = () => async (dispatch) => {
   await eraseAccount();
   await dispatch(leaveAccount({ erase: true, message: t('sync.accountDeleted') }));
-  forgetOpenScreen();
 };

@@ -1,4 +1,4 @@
-export class Killed extends Error {}
+class Killed extends Error {}
 
 /** One launch of the app. It can be set to die between any two of its steps on disk or on the network. */
 export function createPower() {

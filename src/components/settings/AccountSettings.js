@@ -2,16 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useDispatch, useStore } from 'react-redux';
-import { selectUnsent } from '../../redux/selectors.js';
 import { signOut, syncNow } from '../../redux/sessionActions.js';
-import { selectWaitingPhotos } from '../../redux/slices/photosSlice.js';
+import { selectUnsentWithPhotos } from '../../redux/syncStatus.js';
 import { useTheme } from '../../theme/index.js';
 import Card from '../Card.js';
 import { confirm, present } from '../dialogs.js';
 import Row from '../Row.js';
 import DeleteAccountDialog from './DeleteAccountDialog.js';
-
-const countUnsent = (state) => selectUnsent(state) + Object.keys(selectWaitingPhotos(state)).length;
 
 export default function AccountSettings() {
   const { t } = useTranslation();
@@ -28,7 +25,7 @@ export default function AccountSettings() {
 
   async function askToSignOut() {
     await showBusyDuring(syncNow());
-    const count = countUnsent(store.getState());
+    const count = selectUnsentWithPhotos(store.getState());
     const agreed = await confirm({
       title: t('settings.signOut.title'),
       message: count > 0 ? t('settings.signOut.unsent', { count }) : t('settings.signOut.message'),
