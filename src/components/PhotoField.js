@@ -95,8 +95,8 @@ export default function PhotoField({ value: { handle, bytes, itemId }, onChange 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  grow: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
+  grow: { flexGrow: 1 },
   change: { flex: 1, justifyContent: 'flex-start' },
   preview: { width: PREVIEW, height: PREVIEW, borderRadius: RADIUS.control },
 });

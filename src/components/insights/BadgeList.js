@@ -5,6 +5,7 @@ import { badgeGoals } from '../../domain/rewards.js';
 import { selectFigures } from '../../redux/progressSelectors.js';
 import { selectBadges } from '../../redux/selectors.js';
 import { SPACE } from '../../theme/index.js';
+import { useLargeText } from '../../utils/useLargeText.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
 import IconWell from '../IconWell.js';
@@ -20,6 +21,7 @@ const ICONS = {
 
 export default function BadgeList({ streak }) {
   const { t } = useTranslation();
+  const stacked = useLargeText();
   const figures = useSelector(selectFigures);
   const held = useSelector(selectBadges);
   const goals = badgeGoals({ ...figures, streakDays: streak?.days ?? 0 }, held);
@@ -31,9 +33,9 @@ export default function BadgeList({ streak }) {
     const tone = earned ? 'brand' : 'muted';
     return (
       <Card key={code} accessible role="group" aria-label={`${title}: ${standing}, ${progress}. ${goal}`}>
-        <View style={styles.line}>
+        <View style={[styles.parts, !stacked && styles.line]}>
           <IconWell icon={earned ? ICONS[code] : 'lock-closed-outline'} tone={tone} />
-          <View style={styles.fill}>
+          <View style={!stacked && styles.fill}>
             <AppText variant="strong">{title}</AppText>
             <AppText variant="meta" tone="muted">
               {goal}
@@ -50,6 +52,7 @@ export default function BadgeList({ streak }) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  parts: { gap: SPACE.md },
+  line: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
 });

@@ -14,7 +14,7 @@ export default function InviteCard({ invite: { id, ownerName: name, ownerEmail, 
     label: t(`paid.family.${action}`),
     disabled: busy,
     onPress: () => act(action, { id, name }),
-    style: styles.fill,
+    style: styles.answer,
   });
 
   return (
@@ -31,7 +31,7 @@ export default function InviteCard({ invite: { id, ownerName: name, ownerEmail, 
           </AppText>
         </View>
       </View>
-      <View style={styles.line}>
+      <View style={styles.answers}>
         <Button kind="secondary" {...answer('decline')} />
         <Button {...answer('accept')} />
       </View>
@@ -42,4 +42,6 @@ export default function InviteCard({ invite: { id, ownerName: name, ownerEmail, 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   fill: { flex: 1 },
+  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  answer: { flexGrow: 1 },
 });

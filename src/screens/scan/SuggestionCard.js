@@ -10,6 +10,7 @@ import Tappable from '../../components/Tappable.js';
 import TextField from '../../components/TextField.js';
 import { readItemDraft } from '../../domain/itemDraft.js';
 import { SPACE, useTheme } from '../../theme/index.js';
+import AmountFields from '../form/AmountFields.js';
 import useDraft from '../form/useDraft.js';
 
 const HIGH_FROM = 0.8;
@@ -73,14 +74,7 @@ export default function SuggestionCard({ suggestion, number, alone, ticked, onTo
       {ticked && <DateField {...form.input('date')} />}
       {ticked && opened && (
         <>
-          <View style={styles.pair}>
-            <View style={styles.share}>
-              <TextField {...form.textField('quantity')} inputMode="decimal" selectTextOnFocus />
-            </View>
-            <View style={styles.share}>
-              <TextField {...form.textField('unit')} autoCapitalize="none" />
-            </View>
-          </View>
+          <AmountFields form={form} />
           <TextField {...form.textField('category')} />
         </>
       )}
@@ -91,6 +85,5 @@ export default function SuggestionCard({ suggestion, number, alone, ticked, onTo
 const styles = StyleSheet.create({
   top: { flexDirection: 'row', alignItems: 'center' },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  pair: { flexDirection: 'row', gap: SPACE.md },
   share: { flex: 1, minWidth: 0 },
 });
