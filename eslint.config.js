@@ -5,7 +5,7 @@ import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 
-const APP = ['index.js', 'App.js', 'src/**/*.js'];
+const APP = ['index.js', 'index.web.js', 'App.js', 'src/**/*.js'];
 const TESTS = ['**/*.test.js', '**/testing/**'];
 
 /** Folders of src/, from the top down. A folder never imports from a layer above its own. */

@@ -2,8 +2,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// expo-sqlite runs as WebAssembly in a browser.
-config.resolver.assetExts.push('wasm');
+// For a browser: expo-sqlite's WebAssembly, and fonts.
+config.resolver.assetExts.push('wasm', 'woff2');
 
 // zod's index pulls in its messages in every language. The app words problems itself.
 config.resolver.resolveRequest = (context, name, platform) =>

@@ -7,15 +7,18 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 import { commandOf, inProject, outputOf, PROJECT } from './project.js';
+import { arrangeScripts } from './webScripts.js';
 
 const SOURCES = [
   'index.js',
+  'index.web.js',
   'App.js',
   'app.json',
   'babel.config.cjs',
   'metro.config.cjs',
   'package-lock.json',
   'scripts/lib/webBuild.js',
+  'scripts/lib/webScripts.js',
   'assets',
   'public',
   'src',
@@ -34,20 +37,11 @@ function fingerprint() {
   return hash.digest('hex');
 }
 
-/** See public/sharedChunk.js. */
-async function deferSharedChunk(page) {
-  const html = await readFile(page, 'utf8');
-  await writeFile(
-    page,
-    html.replace(/src=("[^"]+\/__common-\w+\.js")/, 'src="/sharedChunk.js" data-chunk=$1'),
-  );
-}
-
 /** Writes the service worker, which keeps every file of this release so that the app opens offline. */
 export async function writeServiceWorker(folder) {
   const { warnings } = await generateSW({
     globDirectory: folder,
-    globPatterns: ['**/*.{css,html,ico,js,png,ttf,wasm,webmanifest}'],
+    globPatterns: ['**/*.{css,html,ico,js,png,ttf,wasm,webmanifest,woff2}'],
     // The default would skip assets/node_modules/, where the fonts and SQLite are.
     globIgnores: [],
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
@@ -89,7 +83,7 @@ export async function buildForWeb(folder) {
   try {
     await outputOf([commandOf('expo'), 'export', '--platform', 'web', '--output-dir', draft]);
     await rm(join(draft, 'metadata.json'), { force: true });
-    await deferSharedChunk(join(draft, 'index.html'));
+    await arrangeScripts(draft);
     await writeServiceWorker(draft);
     await Promise.all(
       filesIn(draft)

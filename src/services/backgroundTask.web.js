@@ -1,4 +1,2 @@
 // A closed page does no work.
-export function defineBackgroundTask() {}
-
 export async function requestBackgroundRuns() {}

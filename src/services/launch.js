@@ -4,7 +4,5 @@ export const signInRedirect = () => makeRedirectUri({ scheme: 'expirytracker', p
 
 export const accessCode = null;
 
-export const isSignInWindow = () => false;
-
 /** A phone runs one copy of the app, so its database is always free. */
 export const waitForDatabase = async () => undefined;

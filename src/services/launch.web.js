@@ -1,4 +1,6 @@
+import { openDatabaseAsync } from 'expo-sqlite';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { savedSession } from './savedSession.js';
 
 export const signInRedirect = () => `${location.origin}/signed-in`;
 
@@ -10,17 +12,32 @@ export const isSignInWindow = () =>
   location.pathname === '/signed-in' && maybeCompleteAuthSession().type === 'success';
 
 const PATIENCE_MS = 500;
-let held;
+let lock;
+let earlyStart;
 
-/** Only one tab can open the database. The lock is kept until this tab closes. */
-export function waitForDatabase(onWaiting) {
-  held ??= new Promise((resolve) => {
-    const timer = setTimeout(onWaiting, PATIENCE_MS);
+// Only one tab can open the database. The lock is kept until this tab closes.
+const takeLock = () =>
+  (lock ??= new Promise((resolve) => {
     navigator.locks.request('database', () => {
-      clearTimeout(timer);
       resolve();
       return new Promise(() => undefined);
     });
-  });
-  return held;
+  }));
+
+/** Starts SQLite's worker if someone is signed in. A failure here comes up again when the account opens. */
+export function startDatabaseEarly() {
+  async function start() {
+    if (!(await savedSession.read())) return;
+    await takeLock();
+    await openDatabaseAsync(':memory:');
+  }
+  earlyStart = Promise.allSettled([start()]);
+}
+
+export async function waitForDatabase(onWaiting) {
+  const timer = setTimeout(onWaiting, PATIENCE_MS);
+  await takeLock();
+  clearTimeout(timer);
+  // The worker would set itself up twice for two calls that overlap.
+  await earlyStart;
 }
