@@ -1,10 +1,10 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, SPACE } from '../theme/index.js';
 import { BAR_TEXT_SCALE, ButtonScaleContext } from '../utils/useLargeText.js';
 import FieldScrollView from './FieldScrollView.js';
+import { AboveTabsContext } from './AboveTabsContext.js';
 import Header from './Header.js';
 import SyncBanner from './SyncBanner.js';
 
@@ -21,7 +21,7 @@ export default function Screen({
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const aboveTabs = useContext(AboveTabsContext);
   const safeArea = { paddingTop: insets.top, paddingBottom: aboveTabs ? 0 : insets.bottom };
   return (
     <View style={[styles.page, safeArea]}>

@@ -107,12 +107,13 @@ export async function openLocalStore({ sqlite, newId, now, onCommit }) {
   }
 
   async function load() {
-    const patch = { refused: await readRefused(sqlite) };
+    const [shown, refused] = await Promise.all([readShown(sqlite), readRefused(sqlite)]);
+    const patch = { refused };
     for (const field of SHOWN_STATE) patch[field] = state[field];
     for (const { list } of VERSIONED_TYPES.map((type) => RECORD_TYPES[type])) {
       if (list) patch[list] = { put: [], drop: [] };
     }
-    for (const [key, record] of await readShown(sqlite)) showChange(patch, key, null, record);
+    shown.forEach((record, key) => showChange(patch, key, null, record));
     onCommit(patch);
   }
 

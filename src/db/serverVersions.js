@@ -1,7 +1,7 @@
 import { readJsonRows } from './jsonRows.js';
 
 // Keeps each text that SQLite hands over to a few megabytes.
-const ROWS_PER_READ = 5000;
+const ROWS_PER_READ = 10_000;
 
 /** For each of these keys that the phone knows: the server's version or null, and whether a change waits. */
 export async function readHeld(sqlite, keys) {
@@ -46,25 +46,30 @@ export const itemKeysIn = (sqlite, spaceIds) =>
     [JSON.stringify(spaceIds)],
   );
 
-async function readInto(shown, sqlite, table, filter) {
-  let rows = [];
+async function readRecords(sqlite, rows) {
+  const records = new Map();
+  let page = { last: 0 };
   do {
-    rows = await readJsonRows(
-      sqlite,
-      `SELECT rowid AS seq, '[' || rowid || ',' || json_quote(key) || ',' || body || ']' AS json
-       FROM ${table} WHERE rowid > ? AND ${filter} ORDER BY rowid LIMIT ${ROWS_PER_READ}`,
-      [rows.at(-1)?.[0] ?? 0],
-      { ordered: true },
+    page = await sqlite.getFirstAsync(
+      `SELECT count(*) AS size, max(place) AS last, '[' || group_concat(json_quote(key) || ',' || body) || ']' AS pairs
+       FROM (SELECT rowid AS place, key, body FROM ${rows} AND rowid > ? ORDER BY rowid LIMIT ${ROWS_PER_READ})`,
+      [page.last],
     );
-    for (const [, key, record] of rows) shown.set(key, record);
-  } while (rows.length === ROWS_PER_READ);
+    const pairs = JSON.parse(page.pairs) ?? [];
+    for (let index = 0; index < pairs.length; index += 2) records.set(pairs[index], pairs[index + 1]);
+  } while (page.size === ROWS_PER_READ);
+  return records;
 }
+
+const NEWEST_ENTRY = 'seq = (SELECT max(seq) FROM queue AS same WHERE same.key = queue.key)';
 
 /** Records by key as screens show them: the newest queue entry, or else the server's version. */
 export async function readShown(sqlite, type) {
-  const shown = new Map();
   const filter = type ? `key GLOB '${type}:*'` : 'true';
-  await readInto(shown, sqlite, 'server_versions', filter);
-  await readInto(shown, sqlite, 'queue', `type <> 'activity' AND ${filter}`);
+  const [shown, queued] = await Promise.all([
+    readRecords(sqlite, `server_versions WHERE ${filter}`),
+    readRecords(sqlite, `queue WHERE type <> 'activity' AND ${filter} AND ${NEWEST_ENTRY}`),
+  ]);
+  queued.forEach((record, key) => shown.set(key, record));
   return shown;
 }

@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { CommonActions, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
@@ -23,6 +23,13 @@ const DeviceLimitStack = createStack({ screens: ['Devices'], modals: ['Paywall']
 // Leaves the first screen time to be drawn.
 const PRELOAD_AFTER_MS = 100;
 
+/** Draws Inventory out of sight, since it is the likeliest next screen and the slowest to draw. */
+async function prepareScreens() {
+  await loadLaterScreens();
+  const route = navigationRef.isReady() && navigationRef.getCurrentRoute();
+  if (route?.name === 'Home') navigationRef.dispatch(CommonActions.preload('InventoryTab'));
+}
+
 export default function RootNavigator() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -36,7 +43,7 @@ export default function RootNavigator() {
 
   useEffect(() => {
     if (phase === 'starting') return undefined;
-    const timer = setTimeout(loadLaterScreens, PRELOAD_AFTER_MS);
+    const timer = setTimeout(prepareScreens, PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
   }, [phase]);
 

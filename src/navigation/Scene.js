@@ -43,5 +43,5 @@ export const inScene = ({ navigation, children }) => <Scene navigation={navigati
 
 const styles = StyleSheet.create({
   scene: { flex: 1 },
-  covered: Platform.select({ web: { contentVisibility: 'hidden' }, default: {} }),
+  covered: Platform.select({ web: { visibility: 'hidden' }, default: {} }),
 });

@@ -1,15 +1,17 @@
 import { StackActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../components/AppText.js';
 import Icon from '../components/Icon';
 import Tappable from '../components/Tappable.js';
 import { makeStyles, SPACE, useTheme } from '../theme/index.js';
 
-export default function TabBar({ state, descriptors, navigation, insets }) {
+export default function TabBar({ state, descriptors, navigation }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useTheme();
+  const insets = useSafeAreaInsets();
 
   // A tap on the current tab goes back to its first screen.
   function open({ name, state: stack }, current) {

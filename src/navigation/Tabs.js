@@ -1,7 +1,8 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { AboveTabsContext } from '../components/AboveTabsContext.js';
 import HomeScreen from '../screens/HomeScreen.js';
 import { createStack } from './createStack.js';
 import { later } from './later.js';
+import { createBottomTabNavigator } from './navigators';
 import { inScene } from './Scene.js';
 import TabBar from './TabBar.js';
 
@@ -22,14 +23,16 @@ const TABS = [
 
 export default function Tabs() {
   return (
-    <Navigator
-      screenLayout={inScene}
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} />}
-    >
-      {TABS.map(([name, component, titleKey, icon]) => (
-        <Screen key={name} name={name} component={component} options={{ titleKey, icon }} />
-      ))}
-    </Navigator>
+    <AboveTabsContext value>
+      <Navigator
+        screenLayout={inScene}
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} />}
+      >
+        {TABS.map(([name, component, titleKey, icon]) => (
+          <Screen key={name} name={name} component={component} options={{ titleKey, icon }} />
+        ))}
+      </Navigator>
+    </AboveTabsContext>
   );
 }

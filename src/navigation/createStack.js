@@ -1,7 +1,7 @@
 import { useReducedMotion } from '../utils/useReducedMotion.js';
 import { later } from './later.js';
+import { createStackNavigator, stackOptions } from './navigators';
 import { inScene } from './Scene.js';
-import { createStackNavigator, stackOptions } from './stackNavigator';
 
 /** A stack of screens by name. It opens on `First` if there is one, and otherwise on the first name. */
 export function createStack({ First, screens, modals = [] }) {

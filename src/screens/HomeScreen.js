@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import AttentionRow from '../components/AttentionRow.js';
@@ -8,13 +8,16 @@ import Button from '../components/Button.js';
 import Card from '../components/Card.js';
 import CountCards from '../components/CountCards.js';
 import EmptyState from '../components/EmptyState.js';
+import IconButton from '../components/IconButton.js';
 import ItemRow from '../components/ItemRow.js';
 import ReleaseBanner from '../components/ReleaseBanner.js';
 import ReminderBanner from '../components/ReminderBanner.js';
 import Screen from '../components/Screen.js';
 import Section from '../components/Section.js';
 import { selectCounts, selectOutlook, selectSynced } from '../redux/selectors.js';
-import IconButton from '../components/IconButton.js';
+
+// As many as the first screenful holds. The others are drawn a moment later.
+const FIRST_ROWS = 5;
 
 function FirstSyncBanner() {
   const { t } = useTranslation();
@@ -28,6 +31,7 @@ export default function HomeScreen({ navigation }) {
   const synced = useSelector(selectSynced);
   const { expired } = useSelector(selectCounts);
   const { attention, moreExpired, next } = useSelector(selectOutlook);
+  const rowCount = useDeferredValue(Infinity, Math.max(2, FIRST_ROWS - attention.length));
 
   const openItem = useCallback(({ id }) => navigation.navigate('ItemDetail', { id }), [navigation]);
   const openStatus = (status) =>
@@ -65,7 +69,7 @@ export default function HomeScreen({ navigation }) {
       )}
       {next.length > 0 && (
         <Section title={t('home.next')}>
-          {next.map((item) => (
+          {next.slice(0, rowCount).map((item) => (
             <ItemRow key={item.id} item={item} onPress={openItem} />
           ))}
         </Section>

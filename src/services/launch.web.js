@@ -25,13 +25,10 @@ const takeLock = () =>
   }));
 
 /** Starts SQLite's worker if someone is signed in. A failure here comes up again when the account opens. */
-export function startDatabaseEarly() {
-  async function start() {
-    if (!(await savedSession.read())) return;
-    await takeLock();
-    await openDatabaseAsync(':memory:');
-  }
-  earlyStart = Promise.allSettled([start()]);
+export async function startDatabaseEarly() {
+  if (!(await savedSession.read())) return;
+  await takeLock();
+  earlyStart = Promise.allSettled([openDatabaseAsync(':memory:')]);
 }
 
 export async function waitForDatabase(onWaiting) {

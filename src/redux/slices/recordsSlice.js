@@ -25,8 +25,8 @@ const EMPTY = {
 
 function patched(records, { put = [], drop = [] }, key) {
   const next = new Map(records);
-  for (const id of drop) next.delete(id);
-  for (const record of put) next.set(record[key], record);
+  drop.forEach((id) => next.delete(id));
+  put.forEach((record) => next.set(record[key], record));
   return next;
 }
 

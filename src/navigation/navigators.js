@@ -1,10 +1,9 @@
-import { createStackNavigator } from '@react-navigation/stack';
+export { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+export { createStackNavigator } from '@react-navigation/stack';
 
 const CARD = { headerShown: false };
 const STILL = { ...CARD, animation: 'none' };
 const MODAL = { ...CARD, animation: 'slide_from_bottom', gestureDirection: 'vertical' };
-
-export { createStackNavigator };
 
 export function stackOptions({ modal, reducedMotion }) {
   if (reducedMotion) return STILL;
