@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { readClock } from './src/services/clock.js';
-import { isSignInWindow, startDatabaseEarly } from './src/services/launch';
+import { isSignInWindow, startDatabaseEarly } from './src/services/launch.web.js';
 
 // The app itself is a later script on the page. What is slow to start gets going while that one compiles.
 if (!isSignInWindow()) {

@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { makeStyles, RADIUS, SPACE, useTheme } from '../theme/index.js';
 import AppText from './AppText.js';
 import Icon from './Icon';
 
 /** An icon in a circle. `bubble` is a count of expired items. */
-export default function IconWell({ icon, size = 40, bubble = 0, tone = 'brand' }) {
+function IconWell({ icon, size = 40, bubble = 0, tone = 'brand' }) {
   const styles = useStyles();
   return (
     <View style={[styles.well, { width: size, height: size, borderRadius: size / 2 }]}>
@@ -19,6 +20,8 @@ export default function IconWell({ icon, size = 40, bubble = 0, tone = 'brand' }
     </View>
   );
 }
+
+export default memo(IconWell);
 
 const useStyles = makeStyles((colors) => ({
   well: { backgroundColor: colors.well, alignItems: 'center', justifyContent: 'center' },

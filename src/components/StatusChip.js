@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { statusName } from '../i18n/format.js';
 import { makeStyles, SPACE, STATUS_TONES } from '../theme/index.js';
 import AppText from './AppText.js';
 
-export default function StatusChip({ status }) {
+function StatusChip({ status }) {
   const styles = useStyles();
   return (
     <AppText variant="tag" tone={STATUS_TONES[status].text} style={[styles.chip, styles[status]]}>
@@ -10,6 +11,8 @@ export default function StatusChip({ status }) {
     </AppText>
   );
 }
+
+export default memo(StatusChip);
 
 const useStyles = makeStyles((colors) => ({
   chip: {

@@ -1,5 +1,5 @@
-import { CommonActions, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useEffect, useMemo } from 'react';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import Notice from '../components/Notice.js';
@@ -8,10 +8,10 @@ import { resumeSession } from '../redux/sessionActions.js';
 import SignInScreen from '../screens/SignInScreen.js';
 import { useTheme } from '../theme/index.js';
 import { createStack } from './createStack.js';
-import { loadLaterScreens } from './later.js';
 import { linking } from './linking.js';
 import { navigationRef, openWaitingScreen } from './navigationRef.js';
 import Tabs from './Tabs.js';
+import { usePreparedScreens } from './usePreparedScreens.js';
 
 const AccountStack = createStack({
   First: { name: 'Tabs', component: Tabs },
@@ -19,16 +19,6 @@ const AccountStack = createStack({
   modals: ['ItemForm', 'TemplateForm', 'SpaceForm', 'Paywall', 'Scan', 'ScanReview'],
 });
 const DeviceLimitStack = createStack({ screens: ['Devices'], modals: ['Paywall'] });
-
-// Leaves the first screen time to be drawn.
-const PRELOAD_AFTER_MS = 100;
-
-/** Draws Inventory out of sight, since it is the likeliest next screen and the slowest to draw. */
-async function prepareScreens() {
-  await loadLaterScreens();
-  const route = navigationRef.isReady() && navigationRef.getCurrentRoute();
-  if (route?.name === 'Home') navigationRef.dispatch(CommonActions.preload('InventoryTab'));
-}
 
 export default function RootNavigator() {
   const { t } = useTranslation();
@@ -41,11 +31,7 @@ export default function RootNavigator() {
   );
   const shared = { theme, documentTitle: { enabled: false } };
 
-  useEffect(() => {
-    if (phase === 'starting') return undefined;
-    const timer = setTimeout(prepareScreens, PRELOAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [phase]);
+  usePreparedScreens(phase);
 
   switch (phase) {
     case 'open':

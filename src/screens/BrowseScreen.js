@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Animated, { FadeIn, LayoutAnimationConfig } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import Button from '../components/Button.js';
 import Card from '../components/Card.js';
@@ -12,6 +13,8 @@ import UnderlinedTabs from '../components/UnderlinedTabs.js';
 import { selectActiveItems } from '../redux/selectors.js';
 import { makeStyles, SPACE } from '../theme/index.js';
 import { categoryIcon, spaceIcon } from '../utils/icons.js';
+
+const FADE_MS = 150;
 
 function PlaceRow({ place: { name, items, expired }, ...props }) {
   const { t } = useTranslation();
@@ -49,6 +52,7 @@ function SpaceCard({ place, onOpen }) {
 
 export default function BrowseScreen({ navigation }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const [facet, setFacet] = useState('space');
   const items = useSelector(selectActiveItems);
   const valuesOf = useFacets();
@@ -65,30 +69,34 @@ export default function BrowseScreen({ navigation }) {
           { value: 'category', label: t('inventory.browse.categories') },
         ]}
       />
-      {facet === 'space' && (
-        <>
-          {places.map((place) => (
-            <SpaceCard key={place.key} place={place} onOpen={open} />
-          ))}
-          <Button
-            kind="secondary"
-            label={t('inventory.browse.manageSpaces')}
-            onPress={() => navigation.navigate('Spaces')}
-          />
-        </>
-      )}
-      {facet === 'category' && places.length > 0 && (
-        <Card padded={false}>
-          {places.map((place) => (
-            <PlaceRow
-              key={place.key}
-              place={place}
-              icon={categoryIcon(labelOf(place))}
-              onPress={() => open({ category: labelOf(place) })}
-            />
-          ))}
-        </Card>
-      )}
+      <LayoutAnimationConfig skipEntering>
+        <Animated.View key={facet} entering={FadeIn.duration(FADE_MS)} style={styles.cards}>
+          {facet === 'space' && (
+            <>
+              {places.map((place) => (
+                <SpaceCard key={place.key} place={place} onOpen={open} />
+              ))}
+              <Button
+                kind="secondary"
+                label={t('inventory.browse.manageSpaces')}
+                onPress={() => navigation.navigate('Spaces')}
+              />
+            </>
+          )}
+          {facet === 'category' && places.length > 0 && (
+            <Card padded={false}>
+              {places.map((place) => (
+                <PlaceRow
+                  key={place.key}
+                  place={place}
+                  icon={categoryIcon(labelOf(place))}
+                  onPress={() => open({ category: labelOf(place) })}
+                />
+              ))}
+            </Card>
+          )}
+        </Animated.View>
+      </LayoutAnimationConfig>
       {places.length === 0 && (
         <EmptyState
           icon="pricetag-outline"
@@ -103,5 +111,6 @@ export default function BrowseScreen({ navigation }) {
 }
 
 const useStyles = makeStyles((colors) => ({
+  cards: { gap: SPACE.md },
   locations: { paddingStart: SPACE.lg, borderTopWidth: 1, borderColor: colors.line },
 }));

@@ -7,27 +7,29 @@ import IconButton from '../components/IconButton.js';
 import ListScreen from '../components/inventory/ListScreen.js';
 import useItemList from '../components/inventory/useItemList.js';
 import useRelabel from '../components/inventory/useRelabel.js';
-import { labelKey } from '../domain/facets.js';
-import { filterItems } from '../domain/search.js';
-import { selectActiveItems, selectSpace } from '../redux/selectors.js';
+import { labelKey, matchesFilters } from '../domain/facets.js';
+import { isActive } from '../domain/status.js';
+import { selectItems, selectSpace } from '../redux/selectors.js';
 
 /** One space, one location in a space, or one category. An empty label stands for the items that have none. */
 export default function PlaceScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { spaceId, category, location } = route.params ?? {};
-  const activeItems = useSelector(selectActiveItems);
+  const allItems = useSelector(selectItems);
   const space = useSelector((state) => selectSpace(state, spaceId));
   const { askForLabel, setLabel } = useRelabel();
   const facet = category === undefined ? 'location' : 'category';
   const label = category ?? location;
 
-  const items = useMemo(() => {
-    const filters = {
+  // Used and wasted items are here too, so that restoring one does not bring an old label back.
+  const labelled = useMemo(() => {
+    const isHere = matchesFilters({
       space: spaceId ? [spaceId] : [],
       [facet]: label === undefined ? [] : [labelKey(label)],
-    };
-    return filterItems(activeItems, { filters });
-  }, [activeItems, spaceId, facet, label]);
+    });
+    return [...allItems.values()].filter((item) => !item.deleted && isHere(item));
+  }, [allItems, spaceId, facet, label]);
+  const items = useMemo(() => labelled.filter(isActive), [labelled]);
   const list = useItemList(items);
 
   const title =
@@ -49,10 +51,9 @@ export default function PlaceScreen({ navigation, route }) {
       ],
     });
     if (!choice) return;
-    const saved = await (choice === 'clear'
-      ? setLabel(items, facet, '')
-      : askForLabel(items, facet, { ...renaming, initial: label }));
-    if (saved) navigation.goBack();
+    const next =
+      choice === 'clear' ? '' : await askForLabel(labelled, facet, { ...renaming, initial: label });
+    if (next !== undefined && (await setLabel(labelled, facet, next))) navigation.goBack();
   }
 
   const actions = (

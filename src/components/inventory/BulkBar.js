@@ -17,7 +17,7 @@ export default function BulkBar({ items, onDone }) {
   const dispatch = useDispatch();
   const profile = useSelector(selectProfile);
   const spaces = useSelector(selectSpaces).filter((space) => canWriteIn(space, profile));
-  const { askForLabel } = useRelabel();
+  const { askForLabel, setLabel } = useRelabel();
   const ids = items.map((item) => item.id);
 
   async function move() {
@@ -47,7 +47,8 @@ export default function BulkBar({ items, onDone }) {
     });
     if (!choice) return false;
     if (choice === 'renew') return dispatch(renewItems(renewable));
-    return askForLabel(items, choice, { title: t(`inventory.set.${choice}`) });
+    const label = await askForLabel(items, choice, { title: t(`inventory.set.${choice}`) });
+    return label !== undefined && setLabel(items, choice, label);
   }
 
   const actions = [

@@ -7,7 +7,7 @@ import { selectActiveItems } from '../../redux/selectors.js';
 import { present } from '../dialogs.js';
 import LabelDialog from './LabelDialog.js';
 
-/** Changes the category or location of many items. Both calls resolve to whether anything was saved. */
+/** Changes the category or location of many items. `askForLabel` resolves to undefined when cancelled. */
 export default function useRelabel() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -23,15 +23,14 @@ export default function useRelabel() {
     return [...labelsInUse(others, facet), ...(facet === 'category' ? BUILT_IN_CATEGORIES : [])];
   }
 
+  const askForLabel = (items, facet, wording) =>
+    present(LabelDialog, { ...wording, facet, known: knownLabels(items, facet) });
+
   function setLabel(items, facet, label) {
     const ids = items.map((item) => item.id);
-    return dispatch(changeItems(ids, { [facet]: label }, t('inventory.changed', { count: ids.length })));
+    const message = t(`inventory.${label ? 'labelled' : 'unlabelled'}.${facet}`, { label });
+    return dispatch(changeItems(ids, { [facet]: label }, message));
   }
 
-  async function askForLabel(items, facet, wording) {
-    const label = await present(LabelDialog, { ...wording, facet, known: knownLabels(items, facet) });
-    return label !== undefined && setLabel(items, facet, label);
-  }
-
-  return { setLabel, askForLabel };
+  return { askForLabel, setLabel };
 }
