@@ -4,13 +4,14 @@ import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { request, setToken } from '../api/client.js';
 import { syncCalls } from '../api/sync.js';
 import { openLocalStore } from '../db/localStore.js';
+import { hasWaitingPhotos } from '../db/waitingPhotos.js';
 import { t } from '../i18n/index.js';
 import { waitForDatabase } from '../services/launch';
 import { forgetOpenScreen } from '../services/openScreenAddress';
 import { savedSession } from '../services/savedSession.js';
 import { createSyncEngine } from '../sync/engine.js';
 import { createSyncScheduler } from '../sync/scheduler.js';
-import { selectActiveItems, selectRefused, selectSynced } from './selectors.js';
+import { selectActiveItems, selectRefused, selectSynced, selectUnsent } from './selectors.js';
 import { committed } from './slices/recordsSlice.js';
 import { askForReminders, cancelReminders } from './slices/remindersSlice.js';
 import {
@@ -21,7 +22,7 @@ import {
   otherTabFound,
 } from './slices/sessionSlice.js';
 import { showToast } from './slices/toastSlice.js';
-import { selectUnsentWithPhotos, SYNC_QUERY } from './syncStatus.js';
+import { SYNC_QUERY } from './syncStatus.js';
 
 const databaseOf = (accountId) => `account-${accountId}.db`;
 const now = () => Date.now();
@@ -91,18 +92,20 @@ export const closeAccount = (lastStep) => async (dispatch, _, services) => {
 /** Removes the account from this device. Unsent changes wait for its next sign-in, unless `erase` is set. */
 export const leaveAccount =
   ({ erase, message } = {}) =>
-  async (dispatch, getState, { accountId }) => {
+  async (dispatch, getState, { accountId, localStore }) => {
     if (!accountId) return;
-    let owed;
+    let holdsUnsent;
     await dispatch(cancelReminders());
     await dispatch(
       closeAccount(async (engine) => {
         await engine.forgetServerCopy();
-        // Counted last, when no edit can follow.
-        owed = selectUnsentWithPhotos(getState()) + selectRefused(getState()).length;
+        // Asked last, when no edit can follow.
+        const state = getState();
+        holdsUnsent =
+          selectUnsent(state) + selectRefused(state).length > 0 || (await localStore.read(hasWaitingPhotos));
       }),
     );
-    if (erase || owed === 0) await deleteDatabaseAsync(databaseOf(accountId));
+    if (erase || !holdsUnsent) await deleteDatabaseAsync(databaseOf(accountId));
     await savedSession.clear();
     setToken(null);
     dispatch(noSessionFound());

@@ -1,13 +1,8 @@
 import { onlineManager, skipToken, useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
-import { selectUnsent } from './selectors.js';
-import { selectWaitingPhotos } from './slices/photosSlice.js';
 
 // With data from the start, a failure stays on show while the next run is under way.
 export const SYNC_QUERY = { queryKey: ['sync'], initialData: 0, gcTime: Infinity };
-
-export const selectUnsentWithPhotos = (state) =>
-  selectUnsent(state) + Object.keys(selectWaitingPhotos(state)).length;
 
 const followNetwork = (listener) => onlineManager.subscribe(listener);
 

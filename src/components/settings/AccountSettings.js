@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useDispatch, useStore } from 'react-redux';
+import { selectUnsent } from '../../redux/selectors.js';
 import { signOut, syncNow } from '../../redux/sessionActions.js';
-import { selectUnsentWithPhotos } from '../../redux/syncStatus.js';
+import { selectWaitingPhotos } from '../../redux/slices/photosSlice.js';
 import { useTheme } from '../../theme/index.js';
 import Card from '../Card.js';
 import { confirm, present } from '../dialogs.js';
@@ -25,7 +26,8 @@ export default function AccountSettings() {
 
   async function askToSignOut() {
     await showBusyDuring(syncNow());
-    const count = selectUnsentWithPhotos(store.getState());
+    const state = store.getState();
+    const count = selectUnsent(state) + Object.keys(selectWaitingPhotos(state)).length;
     const agreed = await confirm({
       title: t('settings.signOut.title'),
       message: count > 0 ? t('settings.signOut.unsent', { count }) : t('settings.signOut.message'),
