@@ -22,3 +22,14 @@ export const SPACE_ICONS =
   );
 
 export const spaceIcon = (stored) => `${SPACE_ICONS.includes(stored) ? stored : SPACE_ICONS[0]}-outline`;
+
+export const ACTION_ICONS = {
+  created: 'add-outline',
+  edited: 'create-outline',
+  used: 'checkmark-outline',
+  wasted: 'close-outline',
+  renewed: 'refresh-outline',
+  deleted: 'trash-outline',
+  undone: 'arrow-undo-outline',
+  overwritten: 'git-compare-outline',
+};

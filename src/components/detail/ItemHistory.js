@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { formatMoment } from '../../i18n/format.js';
 import { selectNameOf } from '../../redux/selectors.js';
 import { useLocalQuery } from '../../redux/useLocalQuery.js';
+import { ACTION_ICONS } from '../../utils/icons.js';
 import Button from '../Button.js';
 import Card from '../Card.js';
 import { present } from '../dialogs.js';
@@ -13,16 +14,6 @@ import VersionDialog from './VersionDialog.js';
 
 const FIRST_SHOWN = 5;
 const SHOWN_PER_TAP = 50;
-const ICONS = {
-  created: 'add-outline',
-  edited: 'create-outline',
-  used: 'checkmark-outline',
-  wasted: 'close-outline',
-  renewed: 'refresh-outline',
-  deleted: 'trash-outline',
-  undone: 'arrow-undo-outline',
-  overwritten: 'git-compare-outline',
-};
 
 export default function ItemHistory({ item }) {
   const { t } = useTranslation();
@@ -36,7 +27,7 @@ export default function ItemHistory({ item }) {
     return (
       <Row
         key={id}
-        icon={ICONS[special || action]}
+        icon={ACTION_ICONS[special || action]}
         title={t(special ? `detail.history.${special}` : `action.${action}`)}
         subtitle={`${nameOf(userId)} · ${formatMoment(at)}`}
         right={

@@ -7,20 +7,13 @@ import { fromLocalDate } from '../../domain/days.js';
 import { formatShortDay, formatTime } from '../../i18n/format.js';
 import { selectItems, selectNameOf, selectToday } from '../../redux/selectors.js';
 import { useLocalQuery } from '../../redux/useLocalQuery.js';
+import { ACTION_ICONS } from '../../utils/icons.js';
 import Button from '../Button.js';
 import Card from '../Card.js';
 import EmptyState from '../EmptyState.js';
 import Row from '../Row.js';
 
 const PAGE = 30;
-const ICONS = {
-  created: 'add-outline',
-  edited: 'create-outline',
-  used: 'checkmark-outline',
-  wasted: 'close-outline',
-  renewed: 'refresh-outline',
-  deleted: 'trash-outline',
-};
 
 export default function ActivityFeed() {
   const { t } = useTranslation();
@@ -50,7 +43,7 @@ export default function ActivityFeed() {
         {entries.slice(0, shown).map(({ id, itemId, userId, action, at, undoes }) => (
           <Row
             key={id}
-            icon={undoes ? 'arrow-undo-outline' : ICONS[action]}
+            icon={undoes ? 'arrow-undo-outline' : ACTION_ICONS[action]}
             title={items.get(itemId)?.name ?? t('insights.feed.goneItem')}
             subtitle={t('insights.feed.entry', {
               action: t(undoes ? 'insights.feed.undone' : `action.${action}`),
