@@ -1,8 +1,8 @@
 import './src/i18n/index.js';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
-import { useColorScheme } from 'react-native';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { Appearance } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import DialogHost from './src/components/DialogHost.js';
@@ -18,9 +18,15 @@ import { useFontsReady } from './src/theme/fonts';
 import { ThemeContext } from './src/theme/index.js';
 import { DARK, LIGHT } from './src/theme/palettes.js';
 
+// In a browser, useColorScheme misses a change that comes between its first render and its effect.
+function watchColorScheme(onChange) {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
 export default function App() {
   const [runtime] = useState(() => holdRuntime(openScreen));
-  const colors = useColorScheme() === 'dark' ? DARK : LIGHT;
+  const colors = useSyncExternalStore(watchColorScheme, Appearance.getColorScheme) === 'dark' ? DARK : LIGHT;
   const fontsReady = useFontsReady();
 
   useEffect(() => runtime.release, [runtime]);

@@ -65,6 +65,10 @@ const UNTRANSLATED_PROP = {
   selector: `JSXAttribute[name.name=${WORDED_PROPS}] > Literal[value=/[a-z]/i]`,
   message: 'Text that people see or hear goes through i18next.',
 };
+const RAW_SPACE = {
+  selector: "JSXElement[openingElement.name.name!='AppText'] > JSXExpressionContainer > Literal[value=' ']",
+  message: 'A phone cannot draw text outside a text element.',
+};
 
 export default [
   { ignores: ['dist/', 'data/', 'data-demo/', '.expo/', 'test-results/', 'ios/', 'android/'] },
@@ -136,7 +140,7 @@ export default [
       'no-console': ['error', { allow: ['warn', 'error'] }],
       'no-restricted-globals': ['error', { name: 'crypto', message }],
       'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
-      'no-restricted-syntax': ['error', ...EMPTY_CATCHES, NUMBER_PARTS, UNTRANSLATED_PROP],
+      'no-restricted-syntax': ['error', ...EMPTY_CATCHES, NUMBER_PARTS, UNTRANSLATED_PROP, RAW_SPACE],
       'i18next/no-literal-string': ['error', { mode: 'jsx-text-only' }],
     },
   },

@@ -1,23 +1,16 @@
-import { entriesOf, storeRecords } from '../scripts/demo/seed.js';
-import { aSpace } from '../server/testing/records.js';
-import { expect, expectAccessible, inDays, seedItems, test } from './support/index.js';
-
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
-const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
-const ROW_LABEL = /^.+, (Expired|Expiring soon|On track), /;
-const row = (page, name) => button(page, ROW_LABEL).filter({ hasText: name });
-
-/** The list reuses its rows, so their order is read from where they are drawn. */
-const expectRows = (page, names) =>
-  expect
-    .poll(() =>
-      button(page, ROW_LABEL).evaluateAll((rows) =>
-        rows
-          .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-          .map((element) => element.ariaLabel.split(', ')[0]),
-      ),
-    )
-    .toEqual(names);
+import {
+  button,
+  chip,
+  expect,
+  expectAccessible,
+  expectRows,
+  inDays,
+  itemRow,
+  itemRows,
+  openTab,
+  shown,
+  test,
+} from './support/index.js';
 
 const PANTRY = [
   { name: 'Yoghurt', date: inDays(-1), category: 'Food', location: 'Fridge' },
@@ -32,7 +25,7 @@ test('check 3: an item dated yesterday is expired in red, and the Expired filter
   await signIn(page, { items: PANTRY });
   await openTab(page, 'Inventory');
   await expectRows(page, ['Yoghurt', 'Crème fraîche', 'Aspirin']);
-  await expect(row(page, 'Yoghurt').getByText('Expired')).toHaveCSS('color', 'rgb(183, 28, 28)');
+  await expect(itemRow(page, 'Yoghurt').getByText('Expired')).toHaveCSS('color', 'rgb(183, 28, 28)');
 
   await page.getByRole('checkbox', { name: 'Expired' }).click();
   await expectRows(page, ['Yoghurt']);
@@ -74,7 +67,7 @@ test('a swipe offers its actions without opening the item, and History restores 
   await signIn(page, { items: PANTRY });
   await openTab(page, 'Inventory');
   await expectRows(page, ['Yoghurt', 'Crème fraîche', 'Aspirin']);
-  const { x, y, width, height } = await row(page, 'Yoghurt').boundingBox();
+  const { x, y, width, height } = await itemRow(page, 'Yoghurt').boundingBox();
   await page.mouse.move(x + width - 20, y + height / 2);
   await page.mouse.down();
   await page.mouse.move(x + 60, y + height / 2, { steps: 8 });
@@ -89,70 +82,62 @@ test('a swipe offers its actions without opening the item, and History restores 
   await button(page, 'Back').click();
   await expectRows(page, ['Yoghurt', 'Crème fraîche', 'Aspirin']);
 
-  await row(page, 'Yoghurt').click();
+  await itemRow(page, 'Yoghurt').click();
   await expect(page).toHaveURL(/\/item\//);
 });
 
-test('one Undo takes back a bulk change', async ({ page, signIn }) => {
+test('a finger swipes a row, and holds one to select it', async ({ page, signIn }) => {
   await signIn(page, { items: PANTRY });
   await openTab(page, 'Inventory');
-  await button(page, 'Select').click();
-  await page.getByRole('checkbox', { name: /^Yoghurt/ }).click();
-  await page.getByRole('checkbox', { name: /^Aspirin/ }).click();
-  await expectAccessible(page);
-  await button(page, 'Delete').click();
-  await expectRows(page, ['Crème fraîche']);
-  await button(page, 'Undo').click();
   await expectRows(page, ['Yoghurt', 'Crème fraîche', 'Aspirin']);
+  const screen = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) => screen.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const { y: top } = await itemRow(page, 'Crème fraîche').boundingBox();
+  const y = top + 30;
+
+  await touch('touchStart', { x: 300, y });
+  for (let x = 280; x > 60; x -= 20) await touch('touchMove', { x, y });
+  await touch('touchEnd');
+  await button(page, 'Used').click();
+  await expectRows(page, ['Yoghurt', 'Aspirin']);
+
+  await touch('touchStart', { x: 200, y });
+  await expect(page.getByRole('heading', { name: '1 selected' })).toBeVisible();
+  await touch('touchEnd');
+  await chip(page, /^Yoghurt/).tap();
+  await expect(chip(page, /^Aspirin/)).toBeChecked();
+  await expect(page.getByRole('heading', { name: '2 selected' })).toBeVisible();
 });
 
-test('moving house: merge two locations, move everything and delete the old space', async ({
-  page,
-  signIn,
-}) => {
-  async function prepare(client) {
-    const flat = aSpace(client, { name: 'Old flat' });
-    await storeRecords(client, entriesOf('space', [flat]));
-    await seedItems(client, [
-      { name: 'Milk', date: inDays(-1), spaceId: flat.id, location: 'fridge' },
-      { name: 'Butter', date: inDays(20), spaceId: flat.id, location: 'Refrigerator' },
-      { name: 'Passport', date: inDays(400), spaceId: flat.id },
-    ]);
-  }
-  const owner = await signIn(page, { prepare });
+test('a long list mounts a screenful, scrolls to its end, and keeps its place', async ({ page, signIn }) => {
+  const items = Array.from({ length: 700 }, (_, index) => ({
+    name: `Tin ${index}`,
+    date: inDays(700 - index),
+  }));
+  await signIn(page, { items });
   await openTab(page, 'Inventory');
-  await button(page, 'Browse').click();
-  await button(page, 'fridge, 1 item, 1 expired').click();
-  await button(page, 'Edit location').click();
-  await button(page, 'Rename or merge').click();
-  await page.getByRole('textbox', { name: 'Location' }).fill('refrigerator ');
-  await button(page, 'Save').click();
-  await expect(button(page, 'Refrigerator, 2 items, 1 expired')).toBeVisible();
-  await expectAccessible(page);
+  await expect(shown(page, '700 items')).toBeVisible();
 
-  await button(page, 'Old flat, 3 items, 1 expired').click();
-  await button(page, 'Select').click();
-  await button(page, 'Select all').click();
-  await button(page, 'Move').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Home' }).click();
-  await expect(page.getByText('Nothing here', { exact: true })).toBeVisible();
-  await button(page, 'Back').click();
-
-  await button(page, 'Manage spaces').click();
-  await button(page, /^Old flat, Private/).click();
-  await button(page, 'Delete space').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
-
-  async function onServer() {
-    const { spaces, items } = (await owner.call('GET', '/sync')).body;
-    const names = new Map(spaces.filter((space) => !space.deleted).map((space) => [space.id, space.name]));
-    const kept = items.filter((item) => item.state === 'active' && !item.deleted);
-    return [
-      ...names.values(),
-      ...kept.map((item) => `${names.get(item.spaceId)}/${item.location}/${item.name}`),
-    ].sort();
+  await button(page, 'Sort and group').click();
+  await page.getByRole('radio', { name: 'Name' }).click();
+  await button(page, 'Done').click();
+  await button(page, /^Tin 0,/).focus();
+  for (const next of [1, 2, 3, 4]) {
+    await page.keyboard.press('Tab');
+    await expect(button(page, new RegExp(`^Tin ${next},`))).toBeFocused();
   }
-  await expect
-    .poll(onServer)
-    .toEqual(['Home', 'Home//Passport', 'Home/Refrigerator/Butter', 'Home/Refrigerator/Milk']);
+
+  const last = button(page, /^Tin 699,/);
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 100_000);
+    await expect(last).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  expect(await itemRows(page).count()).toBeLessThan(20);
+
+  await last.click();
+  await button(page, 'Back').click();
+  await expect(last).toBeInViewport();
+  await page.getByRole('searchbox').fill('tin 6');
+  await expect(button(page, /^Tin 6,/)).toBeInViewport();
 });

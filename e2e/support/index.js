@@ -7,6 +7,7 @@ import { WEB_DIR } from './phone.js';
 
 export { expect };
 export { inDays } from '../../testing/inDays.js';
+export * from './rows.js';
 export * from './screen.js';
 export { storedItems, expectAccessible, seedItems, untilReadyOffline } from './actions.js';
 

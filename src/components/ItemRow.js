@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatQuantity } from '../domain/quantity.js';
 import { formatDistance, formatShortDay, locale, statusName } from '../i18n/format.js';
@@ -15,6 +15,9 @@ import LifeBar from './LifeBar.js';
 import StatusChip from './StatusChip.js';
 import Tappable from './Tappable.js';
 
+// On a narrower phone the name needs the icon's room.
+const ICON_FROM_WIDTH = 350;
+
 const joined = (parts, separator) => parts.filter(Boolean).join(separator);
 
 /** With `selected` true or false, the row is a checkbox. It has no margin of its own. */
@@ -22,6 +25,7 @@ function ItemRow({ item, onPress, onLongPress, selected, style, ...props }) {
   const styles = useStyles();
   const colors = useTheme();
   const large = useLargeText();
+  const roomy = useWindowDimensions().width >= ICON_FROM_WIDTH && !large;
   const today = useSelector(selectToday);
   const status = useSelector(selectStatusOn)(item.date);
   const spaceName = useSelector((state) => selectSpace(state, item.spaceId)?.name);
@@ -36,6 +40,11 @@ function ItemRow({ item, onPress, onLongPress, selected, style, ...props }) {
   const tick = selected ? 'checkmark-circle' : 'ellipse-outline';
   const lines = large ? undefined : 1;
   const line = large ? styles.stacked : styles.line;
+  const place = (
+    <AppText variant="meta" tone="muted" numberOfLines={lines} style={styles.shrinking}>
+      {where}
+    </AppText>
+  );
 
   return (
     <Tappable
@@ -47,21 +56,25 @@ function ItemRow({ item, onPress, onLongPress, selected, style, ...props }) {
       style={[styles.card, selected && styles.selected, style]}
       {...props}
     >
-      {(selecting || !large) && <IconWell icon={selecting ? tick : categoryIcon(item.category)} />}
+      {(selecting || roomy) && <IconWell icon={selecting ? tick : categoryIcon(item.category)} />}
       <View style={styles.words}>
         <View style={line}>
           <AppText variant="strong" numberOfLines={lines} style={!large && styles.name}>
             {item.name}
           </AppText>
-          {urgent && <Icon name="flag" size={14} color={colors.soon} />}
           <StatusChip status={status} />
         </View>
-        <AppText variant="meta" tone="muted" numberOfLines={lines}>
-          {where}
-        </AppText>
+        {urgent ? (
+          <View style={styles.line}>
+            {place}
+            <Icon name="flag" size={14} color={colors.soon} />
+          </View>
+        ) : (
+          place
+        )}
         <View style={line}>
           <LifeBar item={item} style={!large && styles.bar} />
-          <AppText variant="meta" tone={status === 'expired' ? 'expired' : 'text'} style={styles.when}>
+          <AppText variant="meta" tone={status === 'expired' ? 'expired' : 'text'} style={styles.shrinking}>
             {when}
           </AppText>
         </View>
@@ -89,5 +102,5 @@ const useStyles = makeStyles((colors) => ({
   stacked: { gap: SPACE.xs },
   name: { flex: 1 },
   bar: { flex: 1, minWidth: SPACE.xl, maxWidth: '30%' },
-  when: { flexShrink: 1 },
+  shrinking: { flexShrink: 1 },
 }));

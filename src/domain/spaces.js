@@ -1,6 +1,5 @@
 import { fold } from './labels.js';
 import { LIMITS } from './limits.js';
-import { TIERS } from './tiers.js';
 
 export const isLastPrivateSpace = (space, spaces) =>
   !space.familyId && !spaces.some((other) => other.id !== space.id && !other.familyId);
@@ -21,21 +20,3 @@ export const spaceRemoval = (space, items, targetId) => [
     .map((item) => ({ type: 'item', record: { ...item, spaceId: targetId } })),
   { type: 'space', record: { ...space, deleted: true } },
 ];
-
-export function countBySpace(spaces, activeItems, statusOn) {
-  const rows = new Map(spaces.map((space) => [space.id, { space, count: 0, expired: 0 }]));
-  for (const item of activeItems) {
-    const row = rows.get(item.spaceId);
-    if (!row) continue;
-    row.count += 1;
-    if (statusOn(item.date) === 'expired') row.expired += 1;
-  }
-  return [...rows.values()];
-}
-
-/** What the phone can tell by itself. A member with the owner's own plan and no shared space also passes. */
-export const seemsToOwnFamily = ({ id, tier, familyId, familyTier }, spaces) =>
-  Boolean(familyId) &&
-  TIERS[tier].family &&
-  tier === familyTier &&
-  spaces.every((space) => space.ownerId === id);

@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { syncAll, twoPhones } from '../../testing/sync/stories.js';
-import { countBySpace, isLastPrivateSpace, isNameTaken, seemsToOwnFamily, spaceRemoval } from './spaces.js';
-import { statusReader } from './status.js';
+import { isLastPrivateSpace, isNameTaken, spaceRemoval } from './spaces.js';
 
 const home = { id: 'home', name: 'Home', ownerId: 'me', familyId: null };
 const cafe = { id: 'cafe', name: 'Café', ownerId: 'me', familyId: null };
@@ -19,22 +18,6 @@ test('shared spaces do not stand in for the last private one', () => {
   assert.equal(isLastPrivateSpace(home, [home, theirHome]), true);
   assert.equal(isLastPrivateSpace(home, [home, cafe]), false);
   assert.equal(isLastPrivateSpace(theirHome, [home, theirHome]), false);
-});
-
-test('sharing is for the owner of a family, while the plan lasts', () => {
-  const owner = { id: 'me', tier: 'family_plus', familyTier: 'family_plus', familyId: 'family' };
-  assert.equal(seemsToOwnFamily(owner, [home]), true);
-  assert.equal(seemsToOwnFamily(owner, [home, theirHome]), false);
-  assert.equal(seemsToOwnFamily({ ...owner, tier: 'free' }, [home]), false);
-  assert.equal(seemsToOwnFamily({ ...owner, tier: 'free', familyTier: 'free' }, [home]), false);
-});
-
-test('each space counts its items and the expired ones among them', () => {
-  const items = ['2027-01-09', '2027-01-10'].map((date) => ({ spaceId: 'home', date }));
-  assert.deepEqual(countBySpace([home, cafe], items, statusReader('2027-01-10', 7)), [
-    { space: home, count: 2, expired: 1 },
-    { space: cafe, count: 0, expired: 0 },
-  ]);
 });
 
 test('deleting a space loses no item on any phone, whether active, used or deleted', async () => {

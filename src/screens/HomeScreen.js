@@ -1,5 +1,6 @@
 import { useCallback, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RefreshControl } from 'react-native';
 import { useSelector } from 'react-redux';
 import AttentionRow from '../components/AttentionRow.js';
 import Banner from '../components/Banner.js';
@@ -14,6 +15,7 @@ import ReleaseBanner from '../components/ReleaseBanner.js';
 import ReminderBanner from '../components/ReminderBanner.js';
 import Screen from '../components/Screen.js';
 import Section from '../components/Section.js';
+import { usePullToSync } from '../components/usePullToSync.js';
 import { selectCounts, selectOutlook, selectSynced } from '../redux/selectors.js';
 
 // As many as the first screenful holds. The others are drawn a moment later.
@@ -28,6 +30,7 @@ function FirstSyncBanner() {
 
 export default function HomeScreen({ navigation }) {
   const { t } = useTranslation();
+  const pullToSync = usePullToSync();
   const synced = useSelector(selectSynced);
   const { expired } = useSelector(selectCounts);
   const { attention, moreExpired, next } = useSelector(selectOutlook);
@@ -51,6 +54,7 @@ export default function HomeScreen({ navigation }) {
       title={t('common.appName')}
       titleTone="brand"
       back={false}
+      refreshControl={<RefreshControl {...pullToSync} />}
       actions={!empty && <IconButton icon="add" label={t('home.add')} onPress={add} />}
     >
       {!synced && <FirstSyncBanner />}

@@ -11,7 +11,8 @@ import TextField from '../components/TextField.js';
 import { DEFAULT_SPACE } from '../domain/choices.js';
 import { LIMITS } from '../domain/limits.js';
 import { spaceSchema } from '../domain/records.js';
-import { isLastPrivateSpace, isNameTaken, seemsToOwnFamily } from '../domain/spaces.js';
+import { isLastPrivateSpace, isNameTaken } from '../domain/spaces.js';
+import { canShare } from '../domain/tiers.js';
 import { selectNameOf, selectProfile, selectSpace, selectSpaces } from '../redux/selectors.js';
 import { createSpace, editSpace } from '../redux/spaceActions.js';
 import { spaceIcon } from '../utils/icons.js';
@@ -63,9 +64,8 @@ function SpaceForm({ space, profile, onSaved }) {
         />
         <SpaceIconPicker value={draft.icon} onChange={change('icon')} />
       </Card>
-      {(Boolean(stored.familyId) || seemsToOwnFamily(profile, spaces)) && (
+      {(Boolean(stored.familyId) || canShare(profile)) && (
         <ShareSwitch
-          userId={profile.id}
           value={Boolean(draft.familyId)}
           mustStayPrivate={Boolean(space) && isLastPrivateSpace(space, spaces)}
           onChange={(shared) => change('familyId')(shared ? profile.familyId : null)}

@@ -4,27 +4,28 @@ import { useSelector } from 'react-redux';
 import AppText from '../components/AppText.js';
 import Button from '../components/Button.js';
 import Card from '../components/Card.js';
+import useFacets from '../components/inventory/useFacets.js';
 import Row from '../components/Row.js';
 import Screen from '../components/Screen.js';
 import Section from '../components/Section.js';
 import { LIMITS } from '../domain/limits.js';
-import { countBySpace, hasRoomForSpace } from '../domain/spaces.js';
-import { selectActiveItems, selectProfile, selectSpaces, selectStatusOn } from '../redux/selectors.js';
+import { hasRoomForSpace } from '../domain/spaces.js';
+import { selectActiveItems, selectProfile, selectSpaces } from '../redux/selectors.js';
 import { spaceIcon } from '../utils/icons.js';
 
 export default function SpacesScreen({ navigation }) {
   const { t } = useTranslation();
   const spaces = useSelector(selectSpaces);
   const items = useSelector(selectActiveItems);
-  const statusOn = useSelector(selectStatusOn);
+  const valuesOf = useFacets();
   const hasRoom = hasRoomForSpace(spaces, useSelector(selectProfile)?.id);
-  const rows = useMemo(() => countBySpace(spaces, items, statusOn), [spaces, items, statusOn]);
+  const rows = useMemo(() => valuesOf(items, 'space'), [items, valuesOf]);
 
   return (
     <Screen title={t('places.title')}>
       <Section title={t('places.spaces')}>
         <Card padded={false}>
-          {rows.map(({ space, count, expired }) => {
+          {rows.map(({ space, items: { length: count }, expired }) => {
             const sharing = t(space.familyId ? 'places.shared' : 'places.private');
             const summary = t('places.summary', { sharing, count });
             return (

@@ -1,5 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { button, inDays, renderApp } from '../../testing/phone/renderApp.js';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { FlashList } from '@shopify/flash-list';
+import { RefreshControl } from 'react-native';
+import { button, inDays, press, renderApp } from '../../testing/phone/renderApp.js';
+import LifeBar from '../components/LifeBar.js';
+
+// Each row draws one life bar, so its calls count the rows that render.
+jest.mock('../components/LifeBar.js', () => jest.fn(() => null));
 
 const milkRow = () => screen.queryByRole('button', { name: /^Milk,/ });
 
@@ -20,4 +26,30 @@ test.each([
 
   fireEvent.press(await button('Undo'));
   await waitFor(() => expect(milkRow()).toBeOnTheScreen());
+});
+
+const PANTRY = ['Eggs', 'Milk', 'Rice'].map((name, index) => ({ id: name, name, date: inDays(index + 1) }));
+
+test('a pull on the list syncs, and one changed item renders one row', async () => {
+  const standIn = await renderApp({ items: PANTRY });
+  await press('Inventory', 'tab');
+  await screen.findByText('3 items');
+  const list = screen.UNSAFE_getByType(FlashList);
+  const milk = list.props.data.find(({ name }) => name === 'Milk');
+
+  standIn.store({ type: 'item', record: { ...milk, quantity: 2, updatedAt: milk.updatedAt + 1 } });
+  LifeBar.mockClear();
+  await act(() => within(list).UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+  await button(/^Milk,.* ×2 /);
+  expect(new Set(LifeBar.mock.calls.map(([{ item }]) => item.name))).toEqual(new Set(['Milk']));
+});
+
+test('a long press starts a selection with that item', async () => {
+  await renderApp({ items: PANTRY });
+  await press('Inventory', 'tab');
+  await screen.findByText('3 items');
+  fireEvent(await button(/^Milk,/), 'longPress');
+  expect(await screen.findByRole('checkbox', { name: /^Milk,/ })).toBeChecked();
+  expect(screen.getByRole('checkbox', { name: /^Rice,/ })).not.toBeChecked();
 });

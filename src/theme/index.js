@@ -14,14 +14,17 @@ export const SHADOW = {
   raised: { boxShadow: '0 2px 4px rgba(0, 0, 0, 0.25)' },
 };
 
+// A name in a right-to-left script still lines up with the text under it.
+const NAMING = { textAlign: 'left' };
+
 export const TYPE = {
   display: { ...FONTS.bold, fontSize: 24, lineHeight: 30 },
-  title: { ...FONTS.bold, fontSize: 20, lineHeight: 26 },
-  heading: { ...FONTS.bold, fontSize: 18, lineHeight: 24 },
-  strong: { ...FONTS.semibold, fontSize: 16, lineHeight: 21 },
+  title: { ...FONTS.bold, ...NAMING, fontSize: 20, lineHeight: 26 },
+  heading: { ...FONTS.bold, ...NAMING, fontSize: 18, lineHeight: 24 },
+  strong: { ...FONTS.semibold, ...NAMING, fontSize: 16, lineHeight: 21 },
   input: { ...FONTS.regular, fontSize: 16 },
   body: { ...FONTS.regular, fontSize: 14, lineHeight: 20 },
-  label: { ...FONTS.semibold, fontSize: 14, lineHeight: 20 },
+  label: { ...FONTS.semibold, ...NAMING, fontSize: 14, lineHeight: 20 },
   meta: { ...FONTS.regular, fontSize: 12, lineHeight: 16 },
   tag: { ...FONTS.semibold, fontSize: 12, lineHeight: 16 },
 };

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useDispatch } from 'react-redux';
-import { syncNow } from '../../redux/sessionActions.js';
 import { SPACE } from '../../theme/index.js';
 import AppText from '../AppText.js';
 import EmptyState from '../EmptyState.js';
+import { usePullToSync } from '../usePullToSync.js';
 import { ENDING_ACTIONS } from './endingActions.js';
 import ListCell from './ListCell';
 import SwipeRow from './SwipeRow.js';
@@ -45,7 +45,7 @@ export default function ItemList({ list }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const scroller = useRef(null);
-  const [refreshing, setRefreshing] = useState(false);
+  const pullToSync = usePullToSync();
   const { rows, view, selection, setSelection } = list;
 
   const itemAt = useCallback((y) => itemUnder(y, scroller.current), []);
@@ -91,12 +91,6 @@ export default function ItemList({ list }) {
     [selection, swipedId, shown, open, toggle, act, t],
   );
 
-  async function refresh() {
-    setRefreshing(true);
-    await dispatch(syncNow());
-    setRefreshing(false);
-  }
-
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View style={styles.frame} collapsable={false}>
@@ -114,8 +108,7 @@ export default function ItemList({ list }) {
           onScrollBeginDrag={close}
           onEndReached={list.showMore}
           onEndReachedThreshold={2}
-          refreshing={refreshing}
-          onRefresh={refresh}
+          {...pullToSync}
           contentContainerStyle={styles.content}
           ListEmptyComponent={
             <EmptyState

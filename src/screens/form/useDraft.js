@@ -1,6 +1,7 @@
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { isSame } from '../../domain/isSame.js';
 import { draftOf, offsetsFor, TEXT_LIMITS, touchedIn } from '../../domain/itemDraft.js';
 import { BUILT_IN_CATEGORIES } from '../../domain/labels.js';
 import { LIMITS } from '../../domain/limits.js';
@@ -69,7 +70,7 @@ export default function useDraft({ known, read, item, extra }) {
   /** The fields to save, or undefined after showing what is wrong. */
   function validate() {
     const { fields, problems: found = {} } = read(draft, { today, locale, spaceIds, ...labels });
-    setProblems(found);
+    if (!isSame(found, problems)) setProblems(found);
     focus(Object.keys(found)[0]);
     return fields;
   }
