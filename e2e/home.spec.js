@@ -1,6 +1,5 @@
-import { expect, expectAccessible, inDays, test } from './support/index.js';
+import { button, expect, expectAccessible, inDays, test } from './support/index.js';
 
-const card = (page, name) => page.getByRole('button', { name, exact: true });
 const row = (page, name) => page.getByRole('button', { name: new RegExp(`^${name},`) });
 
 async function addItem(page, name, date) {
@@ -31,7 +30,7 @@ test('check 2: on the 10th, Milk dated the 14th is expiring soon', async ({ page
   await addItem(page, 'Milk', '14/01/2027');
 
   await expect(row(page, 'Milk')).toContainText('Expiring soon');
-  await expect(card(page, 'Expiring soon: 1')).toBeVisible();
+  await expect(button(page, 'Expiring soon: 1')).toBeVisible();
   await page.reload();
   await expect(row(page, 'Milk')).toContainText('14 Jan');
   await expectAccessible(page);
@@ -51,14 +50,14 @@ test('check 8: changes made offline show at once and reach a second device', asy
   await page.getByRole('tab', { name: 'Add' }).click();
   await expect(page.getByRole('button', { name: /Manual/ })).toBeVisible();
   await page.getByRole('tab', { name: 'Home' }).click();
-  await expect(card(page, 'Expired: 1')).toBeVisible();
+  await expect(button(page, 'Expired: 1')).toBeVisible();
   await page.waitForFunction(() => navigator.serviceWorker.controller);
 
   await context.setOffline(true);
   await addItem(page, 'Eggs', '+3');
-  await card(page, 'Used: Ham').click();
+  await button(page, 'Used: Ham').click();
   await expect(row(page, 'Eggs')).toBeVisible();
-  await expect(card(page, 'Expired: 0')).toBeVisible();
+  await expect(button(page, 'Expired: 0')).toBeVisible();
   await expect(page.getByText('Offline – changes will sync · 2 waiting').first()).toBeVisible();
 
   await context.setOffline(false);
@@ -68,18 +67,18 @@ test('check 8: changes made offline show at once and reach a second device', asy
   const second = await newDevice();
   await signIn(second);
   await expect(row(second, 'Eggs')).toBeVisible();
-  await expect(card(second, 'Expired: 0')).toBeVisible();
+  await expect(button(second, 'Expired: 0')).toBeVisible();
 });
 
 test('statuses turn over at midnight with no tap', async ({ page, signIn }) => {
   await page.clock.install({ time: new Date(2027, 0, 10, 23, 50) });
   await signIn(page, { items: [{ name: 'Milk', date: '2027-01-10' }] });
-  await expect(card(page, 'Expiring soon: 1')).toBeVisible();
+  await expect(button(page, 'Expiring soon: 1')).toBeVisible();
 
   await page.clock.fastForward('10:00');
 
-  await expect(card(page, 'Expired: 1')).toBeVisible();
-  await expect(card(page, 'Expiring soon: 0')).toBeVisible();
+  await expect(button(page, 'Expired: 1')).toBeVisible();
+  await expect(button(page, 'Expiring soon: 0')).toBeVisible();
 });
 
 test('a double tap renews once, and Undo takes it back', async ({ page, signIn }) => {
@@ -88,8 +87,8 @@ test('a double tap renews once, and Undo takes it back', async ({ page, signIn }
     items: [{ name: 'Gym', kind: 'renewal', renewalPeriod: 'monthly', date: '2027-01-15' }],
   });
 
-  await card(page, 'Renew: Gym').dblclick();
+  await button(page, 'Renew: Gym').dblclick();
   await expect(page.getByText('Was due 64 days ago')).toBeVisible();
-  await card(page, 'Undo').click();
+  await button(page, 'Undo').click();
   await expect(page.getByText('Was due 95 days ago')).toBeVisible();
 });

@@ -1,6 +1,5 @@
 import {
   button,
-  chip,
   expect,
   expectAccessible,
   expectRows,
@@ -104,8 +103,8 @@ test('a finger swipes a row, and holds one to select it', async ({ page, signIn 
   await touch('touchStart', { x: 200, y });
   await expect(page.getByRole('heading', { name: '1 selected' })).toBeVisible();
   await touch('touchEnd');
-  await chip(page, /^Yoghurt/).tap();
-  await expect(chip(page, /^Aspirin/)).toBeChecked();
+  await itemRow(page, 'Yoghurt').tap();
+  await expect(itemRow(page, 'Aspirin')).toHaveAttribute('aria-pressed', 'true');
   await expect(page.getByRole('heading', { name: '2 selected' })).toBeVisible();
 });
 

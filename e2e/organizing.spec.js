@@ -3,11 +3,11 @@ import { aSpace } from '../server/testing/records.js';
 import {
   box,
   button,
-  chip,
   expect,
   expectAccessible,
   expectRows,
   inDays,
+  itemRow,
   openTab,
   seedItems,
   shown,
@@ -28,8 +28,8 @@ test('a selection is deleted, recategorized or renewed at once, with one Undo', 
   await openTab(page, 'Inventory');
   async function selectGymAndJam(action) {
     await button(page, 'Select').click();
-    await chip(page, /^Gym/).click();
-    await chip(page, /^Jam/).click();
+    await itemRow(page, 'Gym').click();
+    await itemRow(page, 'Jam').click();
     await button(page, action).click();
   }
 

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatQuantity } from '../domain/quantity.js';
 import { formatDistance, formatShortDay, locale, statusName } from '../i18n/format.js';
@@ -18,9 +18,13 @@ import Tappable from './Tappable.js';
 // On a narrower phone the name needs the icon's room.
 const ICON_FROM_WIDTH = 350;
 
+// In a browser a new role is a new element, which would lose the long press that is still on it.
+const selectable = (selected) =>
+  Platform.OS === 'web' ? { 'aria-pressed': selected } : { role: 'checkbox', 'aria-checked': selected };
+
 const joined = (parts, separator) => parts.filter(Boolean).join(separator);
 
-/** With `selected` true or false, the row is a checkbox. It has no margin of its own. */
+/** With `selected` true or false, the row can be ticked. It has no margin of its own. */
 function ItemRow({ item, onPress, onLongPress, selected, style, ...props }) {
   const styles = useStyles();
   const colors = useTheme();
@@ -49,8 +53,7 @@ function ItemRow({ item, onPress, onLongPress, selected, style, ...props }) {
   return (
     <Tappable
       label={joined([item.name, statusName(status), when, where, urgent && t('priority.flagged')], ', ')}
-      role={selecting ? 'checkbox' : 'button'}
-      aria-checked={selected}
+      {...(selecting && selectable(selected))}
       onPress={() => onPress(item)}
       onLongPress={onLongPress && (() => onLongPress(item))}
       style={[styles.card, selected && styles.selected, style]}
