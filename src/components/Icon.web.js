@@ -1,10 +1,11 @@
 import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
+import { memo } from 'react';
 
 /**
  * The glyph as plain text in a box of fixed size. The library's own component would render each icon
  * again when its font arrives.
  */
-export default function Icon({ name, size = 24, color }) {
+function Icon({ name, size = 24, color }) {
   const style = {
     display: 'inline-block',
     flex: 'none',
@@ -20,3 +21,5 @@ export default function Icon({ name, size = 24, color }) {
     </span>
   );
 }
+
+export default memo(Icon);

@@ -76,7 +76,7 @@ function ItemRow({ item, onPress, onLongPress, selected, style, ...props }) {
           place
         )}
         <View style={line}>
-          <LifeBar item={item} style={!large && styles.bar} />
+          <LifeBar item={item} today={today} status={status} style={!large && styles.bar} />
           <AppText variant="meta" tone={status === 'expired' ? 'expired' : 'text'} style={styles.shrinking}>
             {when}
           </AppText>

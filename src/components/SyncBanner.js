@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -9,7 +10,7 @@ import { SPACE } from '../theme/index.js';
 import Banner from './Banner.js';
 
 /** Says that the device is read-only, or, unless `quiet`, that it is not syncing or holds refused items. */
-export default function SyncBanner({ quiet }) {
+function SyncBanner({ quiet }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -52,5 +53,7 @@ export default function SyncBanner({ quiet }) {
     />
   );
 }
+
+export default memo(SyncBanner);
 
 const styles = StyleSheet.create({ banner: { marginHorizontal: SPACE.lg, marginBottom: SPACE.sm } });

@@ -1,13 +1,11 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import Button from '../components/Button.js';
-import Deferred from '../components/Deferred.js';
 import ItemActionBar from '../components/detail/ItemActionBar.js';
-import ItemCalendar from '../components/detail/ItemCalendar.js';
+import ItemExtras from '../components/detail/ItemExtras.js';
 import ItemFacts from '../components/detail/ItemFacts.js';
-import ItemHistory from '../components/detail/ItemHistory.js';
 import ItemNotice from '../components/detail/ItemNotice.js';
-import ItemReminders from '../components/detail/ItemReminders.js';
 import ItemSummary from '../components/detail/ItemSummary.js';
 import EmptyState from '../components/EmptyState.js';
 import IconButton from '../components/IconButton.js';
@@ -21,6 +19,8 @@ export default function ItemDetailScreen({ navigation, route }) {
   const dispatch = useDispatch();
   const { id, justAdded } = route.params;
   const item = useSelector((state) => selectItem(state, id));
+  // The lower half follows a moment later, so that the top shows at once.
+  const settledItem = useDeferredValue(item, null);
 
   if (!item) {
     return (
@@ -57,17 +57,7 @@ export default function ItemDetailScreen({ navigation, route }) {
         />
       )}
       <ItemFacts item={item} />
-      <Deferred>
-        {isActive(item) && <ItemReminders item={item} />}
-        {isActive(item) && <ItemCalendar item={item} />}
-        <ItemHistory item={item} />
-        <Button
-          kind="secondary"
-          icon="copy-outline"
-          label={t('detail.action.saveTemplate')}
-          onPress={() => navigation.navigate('TemplateForm', { itemId: id })}
-        />
-      </Deferred>
+      {settledItem && <ItemExtras item={settledItem} />}
     </Screen>
   );
 }

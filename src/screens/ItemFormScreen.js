@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import Button from '../components/Button.js';
@@ -25,7 +25,7 @@ import { templateSummary } from './form/templateSummary.js';
 import useDraft from './form/useDraft.js';
 
 /** Edits `item`, or without one makes a new item that starts from the fields in `known`. */
-function ItemForm({ navigation, item, known, fromTemplate }) {
+const ItemForm = memo(function ItemForm({ navigation, item, known, fromTemplate }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const templates = useSelector(selectTemplates);
@@ -100,14 +100,19 @@ function ItemForm({ navigation, item, known, fromTemplate }) {
       </Deferred>
     </FormScreen>
   );
-}
+});
 
 export default function ItemFormScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { id, againId, templateId, spaceId, category, location } = route.params ?? {};
-  const item = useSelector((state) => selectItem(state, id));
+  // Deferred, so that a form which has just saved closes without being drawn again first.
+  const item = useDeferredValue(useSelector((state) => selectItem(state, id)));
   const earlier = useSelector((state) => selectItem(state, againId));
   const template = useSelector(selectTemplates).find((candidate) => candidate.id === templateId);
+  const known = useMemo(
+    () => item ?? (earlier && repeatOf(earlier)) ?? template?.defaults ?? { spaceId, category, location },
+    [item, earlier, template, spaceId, category, location],
+  );
 
   if (id && !item) {
     return (
@@ -120,12 +125,9 @@ export default function ItemFormScreen({ navigation, route }) {
       </Screen>
     );
   }
-  const known = item ??
-    (earlier && repeatOf(earlier)) ??
-    template?.defaults ?? { spaceId, category, location };
   return (
     <ItemForm
-      key={id ?? againId ?? templateId}
+      key={item?.id ?? againId ?? templateId}
       navigation={navigation}
       item={item}
       known={known}

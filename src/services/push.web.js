@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
-import { readClock } from './clock.js';
 import { dayIn } from '../domain/days.js';
+import { readClock } from './clock.js';
 
 // A browser cannot hold a notification for later, so the page waits for each one while it is open.
 
@@ -49,7 +49,11 @@ export const push = {
     if ((await permission()) === 'undecided') await Notification.requestPermission();
   },
 
-  pending: async () => [...waiting.values()],
+  async pending() {
+    // A phone answers a moment later too, which lets a change be drawn before its reminders are planned.
+    await new Promise((resolve) => setTimeout(resolve));
+    return [...waiting.values()];
+  },
 
   async schedule(request) {
     waiting.set(request.id, request);

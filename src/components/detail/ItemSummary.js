@@ -30,7 +30,7 @@ export default function ItemSummary({ item }) {
           {active && <StatusChip status={status} />}
         </View>
       </View>
-      {active && <LifeBar item={item} />}
+      {active && <LifeBar item={item} today={today} status={status} />}
       <View style={styles.dates}>
         <AppText>{t(`detail.date.${active ? wording : 'closed'}`, { day: formatDay(item.date) })}</AppText>
         {active && (

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { prepareSearch } from '../../domain/search.js';
@@ -6,7 +7,7 @@ import Icon from '../Icon';
 import IconButton from '../IconButton.js';
 import { useInputStyles } from '../inputStyles.js';
 
-export default function SearchBox({ value, onChange, items }) {
+function SearchBox({ value, onChange, items }) {
   const { t } = useTranslation();
   const colors = useTheme();
   const inputStyles = useInputStyles();
@@ -37,5 +38,7 @@ export default function SearchBox({ value, onChange, items }) {
     </View>
   );
 }
+
+export default memo(SearchBox);
 
 const styles = StyleSheet.create({ box: { flex: 1, paddingStart: SPACE.md, marginEnd: SPACE.xs } });

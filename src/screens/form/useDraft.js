@@ -14,12 +14,16 @@ import {
   selectProfile,
   selectSettings,
   selectSpaces,
+  selectSynced,
   selectToday,
 } from '../../redux/selectors.js';
 
+const selectSyncedItems = (state) => ({ synced: selectSynced(state), items: selectActiveItems(state) });
+
 /** An item does not suggest its own labels, or its spelling could never be corrected. */
 function useLabels(itemId, spaceId) {
-  const items = useSelector(selectActiveItems);
+  // Read once the first sync has brought the items, and not again at every change.
+  const items = useSelector(selectSyncedItems, (a, b) => a.synced === b.synced).items;
   return useMemo(() => {
     const others = items.filter(({ id }) => id !== itemId);
     const inSpace = others.filter((item) => item.spaceId === spaceId);
