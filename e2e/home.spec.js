@@ -92,3 +92,32 @@ test('a double tap renews once, and Undo takes it back', async ({ page, signIn }
   await button(page, 'Undo').click();
   await expect(page.getByText('Was due 95 days ago')).toBeVisible();
 });
+
+test('a second tab that waited for days opens on the right statuses', async ({ page, context, signIn }) => {
+  await context.clock.install({ time: new Date(2027, 0, 10, 12) });
+  await signIn(page, { items: [{ name: 'Milk', date: '2027-01-11' }] });
+  await expect(button(page, 'Expiring soon: 1')).toBeVisible();
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(second.getByText('Open in another tab')).toBeVisible();
+
+  await context.clock.fastForward('48:00:00');
+  await page.close();
+  await expect(button(second, 'Expired: 1')).toBeVisible();
+});
+
+test.describe(() => {
+  test.use({ serviceWorkers: 'block' });
+
+  test('screens that failed to download open at the next try', async ({ page, faults, signIn }) => {
+    faults.allow(/AsyncRequireError|Loading module|Service Worker registration blocked/);
+    await page.route(/laterScreens/, (route) => route.abort('internetdisconnected'));
+    await signIn(page);
+    await button(page, 'Add an item').click();
+    await expect(button(page, 'Try again')).toBeVisible();
+
+    await page.unrouteAll();
+    await button(page, 'Try again').click();
+    await expect(button(page, 'Save')).toBeVisible();
+  });
+});

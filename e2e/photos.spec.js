@@ -1,3 +1,4 @@
+import { DAY_MS } from '../src/domain/days.js';
 import { blankJpeg, chooseImage } from './support/images.js';
 import {
   box,
@@ -93,4 +94,24 @@ test('a waiting photo can be removed, and one that the server refuses is explain
   });
   await expect(button(page, 'Open photo')).toBeHidden();
   await expect.poll(() => storedItems(owner)).toMatchObject([{ name: 'Oat milk', photoHandle: null }]);
+});
+
+test('a photo whose item could not sync for days is uploaded again', async ({ page, server, signIn }) => {
+  const owner = await signIn(page, { tier: 'plus', items: [{ name: 'Milk', date: inDays(4) }] });
+  await openItem(page, 'Milk');
+  await button(page, 'Edit').click();
+  await page.context().route(/\/sync/, (route) => route.abort('internetdisconnected'));
+  const uploaded = page.waitForResponse('**/media');
+  await saveWithPhoto(page, await blankJpeg(300, 200));
+  await uploaded;
+  await button(page, 'Back').click();
+  await expect(shown(page, /1 .*waiting/)).toBeVisible();
+
+  server.clock.advance(2 * DAY_MS);
+  await server.purge();
+  await page.context().unrouteAll();
+  await page.reload();
+  await expect
+    .poll(() => storedItems(owner), { timeout: 15_000 })
+    .toMatchObject([{ photoHandle: expect.any(String) }]);
 });

@@ -10,7 +10,7 @@ export const INSTALL_HINT =
   'Scanning is not installed on this server. To add it, run: ONNXRUNTIME_NODE_INSTALL=skip npm install --include=optional';
 
 /** `reason` is 'busy', 'unavailable' or 'crashed'. */
-export class RecognizerError extends Error {
+class RecognizerError extends Error {
   constructor(reason, message) {
     super(message);
     this.reason = reason;

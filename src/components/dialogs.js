@@ -15,18 +15,19 @@ export function present(Body, props) {
   return new Promise((resolve) => {
     const key = (opened += 1);
     function close(result) {
-      openDialogs.set(openDialogs.get().filter((dialog) => dialog.key !== key));
       resolve(result);
+      // A dialog that follows this one joins the stack first, since iOS may not present while it dismisses.
+      setTimeout(() => openDialogs.set(openDialogs.get().filter((dialog) => dialog.key !== key)));
     }
     openDialogs.set([...openDialogs.get(), { key, Body, props, close }]);
   });
 }
 
-function Confirmation({ title, message, confirmLabel, cancelLabel, danger, close }) {
+function Confirmation({ title, message, confirmLabel, danger, close }) {
   const footer = (
     <>
       <Button kind={danger ? 'danger' : 'primary'} label={confirmLabel} onPress={() => close(true)} />
-      <Button kind="plain" label={cancelLabel ?? t('common.cancel')} onPress={() => close(false)} />
+      <Button kind="plain" label={t('common.cancel')} onPress={() => close(false)} />
     </>
   );
   return <DialogFrame title={title} message={message} footer={footer} />;
@@ -37,8 +38,8 @@ function Options({ title, message, options, close }) {
   return (
     <DialogFrame title={title} message={message} footer={footer}>
       <View style={{ marginHorizontal: -SPACE.lg }}>
-        {options.map(({ value, label, ...row }) => (
-          <Row key={value} title={label} onPress={() => close(value)} {...row} />
+        {options.map(({ value, label, ...row }, index) => (
+          <Row key={index} title={label} onPress={() => close(value)} {...row} />
         ))}
       </View>
     </DialogFrame>

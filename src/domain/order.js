@@ -4,11 +4,11 @@ import { remember } from './remember.js';
 export const SORTS = ['date', 'name', 'priority'];
 
 /** Compares text as the locale does, with numbers in numeric order. */
-export const textOrder = remember((locale) => new Intl.Collator(locale, { numeric: true }).compare);
+const textOrder = remember((locale) => new Intl.Collator(locale, { numeric: true }).compare);
 
 export const nameOrder = (locale) => (a, b) => textOrder(locale)(a.name, b.name);
 
-const plainOrder = (a, b) => (a < b ? -1 : Number(a > b));
+export const plainOrder = (a, b) => (a < b ? -1 : Number(a > b));
 const byDate = (a, b) => plainOrder(a.date, b.date);
 const byPriority = (a, b) => PRIORITIES.indexOf(b.priority) - PRIORITIES.indexOf(a.priority);
 

@@ -1,6 +1,7 @@
 import { getLocales } from 'expo-localization';
-import { daysBetween, fromLocalDate, partsOf, toLocalDate } from '../domain/days.js';
+import { dayIn, daysBetween, partsOf, toLocalDate } from '../domain/days.js';
 import { remember } from '../domain/remember.js';
+import { currentZone } from '../utils/currentZone.js';
 import { t } from './index.js';
 
 /** Decides how typed dates and numbers are read, and how names sort. */
@@ -40,8 +41,13 @@ const distanceOf = remember((days) => {
 
 export const formatDistance = (day, today) => distanceOf(daysBetween(today, day));
 
-export const formatTime = (instant) =>
-  new Intl.DateTimeFormat(locale, { hour: '2-digit', minute: '2-digit' }).format(instant);
+const timeFormatIn = remember(
+  (timeZone) => new Intl.DateTimeFormat(locale, { hour: '2-digit', minute: '2-digit', timeZone }),
+);
 
-export const formatMoment = (instant) =>
-  `${formatShortDay(fromLocalDate(new Date(instant)))}, ${formatTime(instant)}`;
+export const formatTime = (instant, timeZone = currentZone()) => timeFormatIn(timeZone).format(instant);
+
+export function formatMoment(instant, today) {
+  const timeZone = currentZone();
+  return `${formatShortDay(dayIn(instant, timeZone), today)}, ${formatTime(instant, timeZone)}`;
+}

@@ -15,7 +15,9 @@ export function usePreparedScreens(phase) {
   useEffect(() => {
     if (phase === 'starting') return undefined;
     const timer = setTimeout(async () => {
-      await loadLaterScreens();
+      // After a failure, each screen tries for itself when it opens.
+      const [{ status }] = await Promise.allSettled([loadLaterScreens()]);
+      if (status === 'rejected') return;
       const onHome = navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === 'Home';
       if (onHome && selectActiveItems(store.getState()).length >= SCREENFUL) {
         navigationRef.dispatch(CommonActions.preload('InventoryTab'));

@@ -5,7 +5,14 @@ import { canWriteIn } from '../domain/tiers.js';
 import { t } from '../i18n/index.js';
 import { jpegUri } from '../services/photos.js';
 import { attachPhoto, releasePhoto } from './photoActions.js';
-import { selectItem, selectLastSyncedAt, selectProfile, selectReadOnly, selectSpace } from './selectors.js';
+import {
+  selectItem,
+  selectLastSyncedAt,
+  selectProfile,
+  selectReadOnly,
+  selectSpace,
+  selectUnsent,
+} from './selectors.js';
 import { selectWaitingPhoto, selectWaitingPhotos, waitingPhotosRead } from './slices/photosSlice.js';
 import { showToast } from './slices/toastSlice.js';
 
@@ -15,6 +22,7 @@ const REFUSALS = ['tier', 'bad_image', 'too_large'];
 /** Uploads waiting photos when one is added and after each sync, and puts them on their items. */
 export function watchPhotos({ dispatch, getState, subscribe }, services) {
   const turns = new Mutex();
+  const uploads = new Map();
   let seen = {};
 
   async function send(localStore, { itemId, bytes }) {
@@ -24,16 +32,22 @@ export function watchPhotos({ dispatch, getState, subscribe }, services) {
       services.localStore === localStore && selectWaitingPhoto(getState(), itemId) === uri;
     const item = selectItem(getState(), itemId);
     if (!stillWaits() || item?.deleted) return;
-    if (item) {
+    // The server drops an upload that no item claims within a day, so the bytes stay until it has the item.
+    const upload = uploads.get(itemId);
+    if (upload?.uri === uri && selectUnsent(getState()) > 0) return;
+    if (item && !(upload?.uri === uri && upload.handle === item.photoHandle)) {
       if (!canWriteIn(selectSpace(getState(), item.spaceId), selectProfile(getState()))) return;
       try {
-        const photoHandle = await uploadPhoto(bytes);
-        if (!stillWaits() || !(await dispatch(attachPhoto(itemId, photoHandle)))) return;
+        const handle = await uploadPhoto(bytes);
+        if (stillWaits() && (await dispatch(attachPhoto(itemId, handle))))
+          uploads.set(itemId, { uri, handle });
+        return;
       } catch (error) {
         if (!REFUSALS.includes(error.code)) throw error;
         dispatch(showToast(t('paid.photo.refused', { name: item.name, reason: error.message })));
       }
     }
+    uploads.delete(itemId);
     if (stillWaits()) await dispatch(releasePhoto(itemId));
   }
 

@@ -30,7 +30,6 @@ function startRuntime(openScreen) {
   const { dispatch } = store;
 
   const watchEverything = () => [
-    watchClock((clock) => dispatch(clockRead(clock))),
     watchConnection(() => dispatch(syncNow())),
     watchProgress(store, services),
     watchPhotos(store, services),
@@ -44,9 +43,12 @@ function startRuntime(openScreen) {
       notify: (message) => dispatch(showToast(message)),
     }),
   ];
+  // A second tab can wait days for the database, so its clock is watched from the start.
+  const stopClock = watchClock((clock) => dispatch(clockRead(clock)));
   const watching = dispatch(resumeSession()).then(watchEverything);
 
   async function stop() {
+    stopClock();
     (await watching).forEach((stopWatching) => stopWatching());
     await dispatch(closeAccount());
   }

@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { readFeed } from '../../db/activityQueries.js';
-import { fromLocalDate } from '../../domain/days.js';
-import { formatShortDay, formatTime } from '../../i18n/format.js';
+import { formatMoment } from '../../i18n/format.js';
 import { selectItems, selectNameOf, selectToday } from '../../redux/selectors.js';
 import { useLocalQuery } from '../../redux/useLocalQuery.js';
 import { ACTION_ICONS } from '../../utils/icons.js';
@@ -48,8 +47,7 @@ export default function ActivityFeed() {
             subtitle={t('insights.feed.entry', {
               action: t(undoes ? 'insights.feed.undone' : `action.${action}`),
               person: nameOf(userId),
-              day: formatShortDay(fromLocalDate(new Date(at)), today),
-              time: formatTime(at),
+              moment: formatMoment(at, today),
             })}
             onPress={items.has(itemId) ? () => navigation.navigate('ItemDetail', { id: itemId }) : undefined}
           />

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { TRAY_WIDTH } from './SwipeTray.js';
@@ -16,35 +16,37 @@ export default function useSwipe({ enabled, itemAt }) {
   const [swipedId, setSwipedId] = useState(null);
   const shown = useSharedValue(0);
   // { id, from } while a finger is down, then { id } while the tray is open.
-  const swipe = useSharedValue(null);
+  const swipe = useRef(null);
 
   const close = useCallback(() => {
-    swipe.set(null);
+    swipe.current = null;
     setSwipedId(null);
-  }, [swipe]);
+  }, []);
 
   const gesture = useMemo(() => {
     function start({ y }) {
       const id = itemAt(y)?.id;
       if (!id) return close();
-      const from = swipe.get()?.id === id ? shown.get() : 0;
+      const from = swipe.current?.id === id ? TRAY_WIDTH : 0;
       shown.set(from);
-      swipe.set({ id, from });
+      swipe.current = { id, from };
       return setSwipedId(id);
     }
 
     function follow({ translationX }) {
-      if (swipe.get()) shown.set(Math.max(0, Math.min(TRAY_WIDTH, swipe.get().from - translationX)));
+      if (swipe.current) shown.set(Math.max(0, Math.min(TRAY_WIDTH, swipe.current.from - translationX)));
     }
 
     function settle({ translationX, velocityX }) {
-      if (!swipe.get()) return;
-      const { id, from } = swipe.get();
+      if (!swipe.current) return;
+      const { id, from } = swipe.current;
       const opens = from - translationX - velocityX * FLICK_SECONDS > TRAY_WIDTH / 2;
       shown.set(withTiming(opens ? TRAY_WIDTH : 0, { duration: SLIDE_MS }));
       // Releasing a mouse also presses the row, so the drag ends only after that event.
-      setTimeout(() => swipe.set(opens ? { id } : null));
-      if (!opens) setTimeout(() => swipe.get() || close(), SLIDE_MS);
+      setTimeout(() => {
+        swipe.current = opens ? { id } : null;
+      });
+      if (!opens) setTimeout(() => swipe.current || close(), SLIDE_MS);
     }
 
     return Gesture.Pan()
@@ -55,14 +57,14 @@ export default function useSwipe({ enabled, itemAt }) {
       .onStart(start)
       .onUpdate(follow)
       .onEnd(settle);
-  }, [enabled, itemAt, shown, swipe, close]);
+  }, [enabled, itemAt, shown, close]);
 
   /** Whether a press belongs to the swipe and not to its row. A press on an open list closes the tray. */
   const takesPress = useCallback(() => {
-    const current = swipe.get();
+    const current = swipe.current;
     if (current && current.from === undefined) close();
     return current !== null;
-  }, [swipe, close]);
+  }, [close]);
 
   return { gesture, swipedId, shown, close, takesPress };
 }

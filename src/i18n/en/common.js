@@ -4,7 +4,6 @@ export default {
     save: 'Save',
     cancel: 'Cancel',
     delete: 'Delete',
-    edit: 'Edit',
     done: 'Done',
     undo: 'Undo',
     close: 'Close',

@@ -24,7 +24,7 @@ export default {
   feed: {
     emptyTitle: 'No activity yet',
     emptyMessage: 'What you and your family add, use and renew appears here.',
-    entry: '{{action}} · {{person}} · {{day}}, {{time}}',
+    entry: '{{action}} · {{person}} · {{moment}}',
     undone: 'Undone',
     goneItem: 'Removed item',
     more: 'Show more',
