@@ -43,7 +43,7 @@ test('Back asks before it leaves a changed form, and Back again keeps the form',
   await pressBack();
   await button('Discard');
   await pressBack();
-  expect(screen.queryByText('Discard changes?')).toBeNull();
+  await waitFor(() => expect(screen.queryByText('Discard changes?')).toBeNull());
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Eggs');
 
   await pressBack();
