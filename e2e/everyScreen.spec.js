@@ -1,36 +1,138 @@
+import sharp from 'sharp';
 import { seedHousehold } from '../scripts/demo/seed.js';
-import { expect, expectAccessible, test } from './support/index.js';
+import { button, expect, expectAccessible, inDays, storedItems, test } from './support/index.js';
+import { enlargeText, layoutFaults } from './support/largeText.js';
 
 const SMALLEST_TARGET = 44;
-const PATHS = [
-  ['/', '/inventory', '/inventory/browse', '/inventory/history'],
-  ['/add', '/edit', '/templates', '/templates/edit', '/add/scan'],
-  ['/insights', '/settings', '/settings/devices', '/settings/refused', '/settings/plan'],
-  ['/spaces', '/spaces/edit', '/spaces/family'],
-];
 
-test.use({ viewport: { width: 320, height: 640 } });
+const tap =
+  (name, role = 'button') =>
+  (page) =>
+    page.getByRole(role, { name, exact: true }).last().click();
+const dismiss = (page) => page.keyboard.press('Escape');
+
+async function scanReceipt(page) {
+  const suggestion = {
+    name: 'Milk',
+    date: inDays(5),
+    quantity: 2,
+    unit: 'l',
+    category: 'Food',
+    confidence: 0.6,
+  };
+  await page.route('**/scans', (route) =>
+    route.fulfill({ json: { status: 'done', suggestions: [suggestion] } }),
+  );
+  const buffer = await sharp({ create: { width: 64, height: 64, channels: 3, background: 'white' } })
+    .jpeg()
+    .toBuffer();
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap('Choose an image')(page)]);
+  await chooser.setFiles({ name: 'receipt.jpg', mimeType: 'image/jpeg', buffer });
+  await expect(button(page, 'Save selected')).toBeVisible();
+}
+
+/** Each visit is a path, then steps. The screen is inspected on arrival and after each step. */
+const TOURS = {
+  'Home and Inventory': ({ spaceId, id }) => [
+    ['/'],
+    [
+      '/inventory',
+      tap(/^Filter/),
+      dismiss,
+      tap(/^Sort/),
+      dismiss,
+      tap('Select'),
+      tap('Select all'),
+      tap('More'),
+    ],
+    ['/inventory/browse', tap('Categories', 'tab')],
+    [`/inventory/place?spaceId=${spaceId}&location=Fridge`, tap('Edit location'), tap('Rename or merge')],
+    ['/inventory/history'],
+    [`/due?ids=${id}`],
+  ],
+  'an item and its form': ({ id }) => [
+    [`/item/${id}`, tap('Calendar'), tap(/change quantity/), dismiss, tap('Mark used')],
+    ['/add'],
+    [
+      '/edit',
+      tap('Renewal', 'radio'),
+      tap('Save'),
+      tap('Other'),
+      dismiss,
+      tap('From template'),
+      dismiss,
+      tap('Back'),
+    ],
+    ['/templates'],
+    ['/templates/edit'],
+    ['/add/scan', scanReceipt],
+  ],
+  'Insights, Settings and spaces': ({ spaceId }) => [
+    ['/insights', tap('Activity', 'tab'), tap('Badges', 'tab')],
+    ['/settings', tap('Sign out'), dismiss, tap('Delete account')],
+    ['/settings/devices'],
+    ['/settings/refused'],
+    ['/settings/plan'],
+    ['/spaces'],
+    [`/spaces/edit?id=${spaceId}`, tap(/^Delete space/)],
+    ['/spaces/family', tap(/^Member/)],
+  ],
+};
 
 const smallTargets = (controls, smallest) =>
   controls
     .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < smallest)
     .map((control) => control.ariaLabel ?? control.textContent);
 
-for (const paths of PATHS) {
-  test(`on a small phone, accessible with thumb-sized targets: ${paths.join(' ')}`, async ({
-    page,
-    signIn,
-  }) => {
-    test.slow();
-    await signIn(page, { tier: 'family_ai_pro', prepare: seedHousehold });
-    await expect(page.getByText('Coming up')).toBeVisible();
+async function expectUsable(page, where) {
+  await expectAccessible(page);
+  const controls = ['button', 'tab', 'radio', 'checkbox', 'textbox', 'combobox']
+    .map((role) => page.getByRole(role))
+    .reduce((all, some) => all.or(some));
+  expect.soft(await controls.evaluateAll(smallTargets, SMALLEST_TARGET), where).toEqual([]);
+}
 
-    for (const path of paths) {
-      await page.goto(path);
-      await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
-      await expectAccessible(page);
-      const controls = page.getByRole('button').or(page.getByRole('tab')).or(page.getByRole('radio'));
-      expect(await controls.evaluateAll(smallTargets, SMALLEST_TARGET), path).toEqual([]);
-    }
-  });
+async function expectLayoutHolds(page, where) {
+  await page.evaluate(() =>
+    document.fonts.ready.then(() => new Promise((idle) => requestIdleCallback(idle))),
+  );
+  await expect.poll(() => layoutFaults(page), { message: where }).toEqual([]);
+}
+
+const INSPECTIONS = [
+  ['is accessible, with thumb-sized targets', 1, expectUsable],
+  ['cuts off and overlaps nothing with text at 200%', 2, expectLayoutHolds],
+];
+
+test.use({ viewport: { width: 320, height: 640 } });
+
+for (const [tour, visitsOf] of Object.entries(TOURS)) {
+  for (const [claim, textScale, inspect] of INSPECTIONS) {
+    test(`${tour}: a small phone ${claim}`, async ({ page, server, signIn }) => {
+      test.slow();
+      if (textScale > 1) await enlargeText(page, textScale);
+      await page.goto(server.link);
+      await expect(button(page, 'Sign in with Google')).toBeVisible();
+      await inspect(page, 'Sign-in');
+      const owner = await signIn(page, {
+        async prepare(client) {
+          await server.makeFamily(client, [await server.signIn('Member')], 'family_ai_pro');
+          await seedHousehold(client);
+        },
+      });
+      await expect(page.getByText('Coming up')).toBeVisible();
+      const item = (await storedItems(owner)).find(({ name }) => name === 'Parking permit');
+
+      for (const [path, ...steps] of visitsOf(item)) {
+        await page.goto(path);
+        await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
+        await expect(page.getByRole('progressbar', { name: /Loading/ })).toHaveCount(0);
+        await inspect(page, path);
+        for (const [index, step] of steps.entries()) {
+          await step(page);
+          if (step !== dismiss) await inspect(page, `${path}, step ${index + 1}`);
+        }
+      }
+    });
+  }
 }

@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
   },
   stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   message: { paddingVertical: SPACE.sm },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   beside: { maxWidth: '40%' },
   below: { alignSelf: 'flex-end' },
 });

@@ -30,6 +30,6 @@ export default function Header({ title, tone, back, actions }) {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: SPACE.xs },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   leading: { marginLeft: SPACE.md },
 });

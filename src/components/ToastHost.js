@@ -59,6 +59,6 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.inverse,
     pointerEvents: 'box-none',
   },
-  message: { flex: 1, padding: SPACE.md, pointerEvents: 'none' },
+  message: { flex: 1, minWidth: 0, padding: SPACE.md, pointerEvents: 'none' },
   undo: { justifyContent: 'center', paddingHorizontal: SPACE.lg },
 }));

@@ -10,7 +10,10 @@ export const useInputStyles = makeStyles((colors) => ({
     backgroundColor: colors.card,
   },
   withArrow: { paddingRight: SPACE.sm },
-  wrong: { borderColor: colors.expired },
+  // The whole box shows the focus, in place of the ring that a browser draws round the input alone.
+  focused: { borderColor: colors.brand, outlineColor: colors.brand, outlineStyle: 'solid', outlineWidth: 1 },
+  noRing: { outlineStyle: 'solid', outlineWidth: 0 },
+  wrong: { borderColor: colors.expired, outlineColor: colors.expired },
   input: {
     ...TYPE.input,
     flex: 1,

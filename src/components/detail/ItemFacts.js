@@ -26,7 +26,7 @@ function Fact({ icon, field, value, children }) {
         </AppText>
       </View>
       {children ?? (
-        <AppText variant={value ? 'label' : 'body'} tone={value ? 'text' : 'muted'} style={styles.shrinks}>
+        <AppText variant={value ? 'label' : 'body'} tone={value ? 'text' : 'muted'} style={styles.value}>
           {value || t('detail.notSet')}
         </AppText>
       )}
@@ -87,5 +87,6 @@ const styles = StyleSheet.create({
   },
   label: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: SPACE.md, minHeight: 36 },
   shrinks: { flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1, minWidth: 0, paddingVertical: SPACE.xs, textAlign: 'right' },
   notes: { width: '100%', paddingLeft: ICON + SPACE.md, paddingBottom: SPACE.sm },
 });

@@ -62,7 +62,13 @@ export default function ItemQuantity({ item }) {
 
 const useStyles = makeStyles((colors) => ({
   // The last icon's edge lines up with the values under it.
-  stepper: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, marginRight: -SPACE.md },
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    marginLeft: 'auto',
+    marginRight: -SPACE.md,
+  },
   target: { flexShrink: 1, justifyContent: 'center' },
   amount: {
     textAlign: 'center',

@@ -51,7 +51,7 @@ export default {
     add: 'Add reminder',
     hint: 'How long before the date. Up to {{offsets}}.',
     none: 'No reminders.',
-    noneLeft: 'No reminders left: their times have passed.',
+    noneLeft: 'No reminders left',
     remindOnTheDay: 'Remind me on the day',
   },
   leave: { title: 'Discard changes?', message: 'What you entered has not been saved.', confirm: 'Discard' },
