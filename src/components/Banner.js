@@ -24,6 +24,7 @@ export default function Banner({ icon, message, tone = 'soon', actionLabel, onAc
       {onAction && (
         <Button
           kind="plain"
+          tone={text}
           label={actionLabel}
           onPress={onAction}
           style={stacked ? styles.below : styles.beside}
@@ -45,6 +46,6 @@ const styles = StyleSheet.create({
   stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   message: { paddingVertical: SPACE.sm },
   fill: { flex: 1, minWidth: 0 },
-  beside: { maxWidth: '40%' },
+  beside: { maxWidth: '45%' },
   below: { alignSelf: 'flex-end' },
 });

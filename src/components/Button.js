@@ -9,10 +9,19 @@ import Tappable from './Tappable.js';
 
 const TONES = { primary: 'onBrand', secondary: 'brand', plain: 'brand', danger: 'onExpired' };
 
-export default function Button({ label, icon, kind = 'primary', busy, disabled, style, ...props }) {
+export default function Button({
+  label,
+  icon,
+  kind = 'primary',
+  tone = TONES[kind],
+  busy,
+  disabled,
+  style,
+  ...props
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const color = useTheme()[TONES[kind]];
+  const color = useTheme()[tone];
   const maxScale = useContext(ButtonScaleContext);
   return (
     <Tappable
@@ -25,7 +34,7 @@ export default function Button({ label, icon, kind = 'primary', busy, disabled, 
       {icon && !busy && <Icon name={icon} size={20} color={color} />}
       <AppText
         variant={kind === 'plain' ? 'label' : 'strong'}
-        tone={TONES[kind]}
+        tone={tone}
         maxFontSizeMultiplier={maxScale}
         style={styles.label}
       >

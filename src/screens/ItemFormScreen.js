@@ -13,7 +13,7 @@ import Screen from '../components/Screen.js';
 import TextField from '../components/TextField.js';
 import { editsOf, readItemDraft, repeatOf } from '../domain/itemDraft.js';
 import { createItems, editItem } from '../redux/itemActions.js';
-import { keepPhoto, releasePhoto } from '../redux/photoActions.js';
+import { keepPhoto } from '../redux/photoActions.js';
 import { selectItem, selectTemplates } from '../redux/selectors.js';
 import { askForReminders } from '../redux/slices/remindersSlice.js';
 import { categoryIcon } from '../utils/icons.js';
@@ -59,7 +59,7 @@ const ItemForm = memo(function ItemForm({ navigation, item, known, fromTemplate 
 
   async function save(fields) {
     if (!(await write(fields))) return false;
-    if (newPhoto) await dispatch(newPhoto.bytes ? keepPhoto(id, newPhoto.bytes) : releasePhoto(id));
+    if (newPhoto) await dispatch(keepPhoto(id, newPhoto.bytes));
     dispatch(askForReminders());
     return true;
   }

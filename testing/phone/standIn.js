@@ -11,6 +11,7 @@ export const PROFILE = {
   displayName: 'Owner',
   tier: 'free',
   familyId: null,
+  familyOwnerId: null,
   familyTier: null,
   ...DEFAULT_SETTINGS,
   updatedAt: 0,

@@ -85,9 +85,9 @@ export default {
     manual: 'Manual',
     manualHint: 'A name and a date are enough',
     template: 'From template',
-    templateHint: 'Start from something you add often',
+    templateHint: 'For things you add often',
     scan: 'Scan item or receipt',
-    scanHint: 'You review every suggestion before it is saved',
+    scanHint: 'You check each suggestion',
     scanLocked: 'Included in AI Pro',
   },
 };
