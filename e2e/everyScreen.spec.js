@@ -9,7 +9,16 @@ const tap =
   (name, role = 'button') =>
   (page) =>
     page.getByRole(role, { name, exact: true }).last().click();
-const dismiss = (page) => page.keyboard.press('Escape');
+
+const ask = (name) => async (page) => {
+  await tap(name)(page);
+  await expect(page.getByRole('dialog')).toBeVisible();
+};
+
+async function dismiss(page) {
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
 
 async function scanReceipt(page) {
   const suggestion = {
@@ -37,31 +46,31 @@ const TOURS = {
     ['/'],
     [
       '/inventory',
-      tap(/^Filter/),
+      ask(/^Filter/),
       dismiss,
-      tap(/^Sort/),
+      ask(/^Sort/),
       dismiss,
       tap('Select'),
       tap('Select all'),
-      tap('More'),
+      ask('More'),
     ],
     ['/inventory/browse', tap('Categories', 'tab')],
-    [`/inventory/place?spaceId=${spaceId}&location=Fridge`, tap('Edit location'), tap('Rename or merge')],
+    [`/inventory/place?spaceId=${spaceId}&location=Fridge`, ask('Edit location'), ask('Rename or merge')],
     ['/inventory/history'],
     [`/due?ids=${id}`],
   ],
   'an item and its form': ({ id }) => [
-    [`/item/${id}`, tap('Calendar'), tap(/change quantity/), dismiss, tap('Mark used')],
+    [`/item/${id}`, tap('Calendar'), ask(/change quantity/), dismiss, tap('Mark used')],
     ['/add'],
     [
       '/edit',
       tap('Renewal', 'radio'),
       tap('Save'),
-      tap('Other'),
+      ask('Other'),
       dismiss,
-      tap('From template'),
+      ask('From template'),
       dismiss,
-      tap('Back'),
+      ask('Back'),
     ],
     ['/templates'],
     ['/templates/edit'],
@@ -69,13 +78,13 @@ const TOURS = {
   ],
   'Insights, Settings and spaces': ({ spaceId }) => [
     ['/insights', tap('Activity', 'tab'), tap('Badges', 'tab')],
-    ['/settings', tap('Sign out'), dismiss, tap('Delete account')],
+    ['/settings', ask('Sign out'), dismiss, ask('Delete account')],
     ['/settings/devices'],
     ['/settings/refused'],
     ['/settings/plan'],
     ['/spaces'],
-    [`/spaces/edit?id=${spaceId}`, tap(/^Delete space/)],
-    ['/spaces/family', tap(/^Member/)],
+    [`/spaces/edit?id=${spaceId}`, ask(/^Delete space/)],
+    ['/spaces/family', ask(/^Member/)],
   ],
 };
 
@@ -94,7 +103,7 @@ async function expectUsable(page, where) {
 
 async function expectLayoutHolds(page, where) {
   await page.evaluate(() =>
-    document.fonts.ready.then(() => new Promise((idle) => requestIdleCallback(idle))),
+    document.fonts.ready.then(() => new Promise((idle) => requestIdleCallback(idle, { timeout: 300 }))),
   );
   await expect.poll(() => layoutFaults(page), { message: where }).toEqual([]);
 }
