@@ -7,7 +7,7 @@ import { openNodeSqlite } from '../../testing/nodeSqlite.js';
 import { anActivity, anItem, aSpace } from '../../testing/sync/records.js';
 import { LIMITS } from '../domain/limits.js';
 import { openLocalStore } from './localStore.js';
-import { PUSH_SIZE, readOldestChanges } from './queue.js';
+import { PUSH_SIZE, readChangesAfter, readOldestChanges } from './queue.js';
 import { keepRefused } from './refused.js';
 import { saveServerVersions } from './serverVersions.js';
 
@@ -154,7 +154,7 @@ test('a push of the largest records there can be stays within the server’s lim
   };
   const { store, queued } = await open();
   await store.write(() =>
-    Array.from({ length: PUSH_SIZE + 1 }, () => ({
+    Array.from({ length: PUSH_SIZE + 2 }, () => ({
       type: 'activity',
       record: anActivity(milk, { overwritten }),
     })),
@@ -163,6 +163,14 @@ test('a push of the largest records there can be stays within the server’s lim
   assert.equal(changes.length, PUSH_SIZE);
   assert.ok(PUSH_SIZE <= LIMITS.pushChanges);
   assert.ok(Buffer.byteLength(JSON.stringify({ changes })) < LIMITS.pushBytes * 0.9);
+  assert.equal((await store.read((sqlite) => readChangesAfter(sqlite, changes[0]))).length, PUSH_SIZE);
+});
+
+test('a long queue of ordinary records goes on in full pushes', async () => {
+  const { store, queued } = await open();
+  await store.write(() => Array.from({ length: LIMITS.pushChanges + 2 }, () => asItem(milk)));
+  const [first] = await queued();
+  assert.equal((await store.read((sqlite) => readChangesAfter(sqlite, first))).length, LIMITS.pushChanges);
 });
 
 test('a database put back from a phone’s backup repeats no change id', async () => {

@@ -1,3 +1,4 @@
+import { LIMITS } from '../domain/limits.js';
 import { readJsonRows } from './jsonRows.js';
 import { keyOf, RECORD_TYPES } from './recordTypes.js';
 
@@ -31,6 +32,16 @@ export const readOldestChanges = (sqlite, { after, limit = PUSH_SIZE } = {}) =>
     [after ? seqOf(after) : 0, limit],
     { ordered: true },
   );
+
+/** The changes that follow `after`. Both sides write a long queue faster in full pushes, where those fit. */
+export async function readChangesAfter(sqlite, after) {
+  const { bytes } = await sqlite.getFirstAsync(
+    `SELECT sum(octet_length(body)) AS bytes FROM (SELECT body FROM queue WHERE seq > ? ORDER BY seq LIMIT ?)`,
+    [seqOf(after), LIMITS.pushChanges],
+  );
+  const limit = bytes < LIMITS.pushBytes / 2 ? LIMITS.pushChanges : PUSH_SIZE;
+  return readOldestChanges(sqlite, { after, limit });
+}
 
 export const isNewest = async (sqlite, change) =>
   !(await sqlite.getFirstAsync('SELECT 1 FROM queue WHERE seq > ? LIMIT 1', [seqOf(change)]));

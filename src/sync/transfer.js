@@ -1,4 +1,4 @@
-import { isNewest, PUSH_SIZE, readOldestChanges } from '../db/queue.js';
+import { isNewest, PUSH_SIZE, readChangesAfter, readOldestChanges } from '../db/queue.js';
 import { applyAnswers } from './applyAnswers.js';
 import { applyPage } from './applyPage.js';
 
@@ -68,8 +68,8 @@ async function takeAnswers({ store, onNotice }, changes, { reply, learnOffset },
 export async function pushQueue(link) {
   const { store, api, cursor, now } = link;
 
-  async function pack(range) {
-    const changes = await store.read((sqlite) => readOldestChanges(sqlite, range));
+  async function pack(read = readOldestChanges) {
+    const changes = await store.read(read);
     if (changes.length === 0) return null;
     return { changes, send: api.preparePush({ cursor: await cursor.read(), changes }) };
   }
@@ -79,7 +79,7 @@ export async function pushQueue(link) {
     if (changes.length < PUSH_SIZE && !store.state().acceptedCount) return null;
     await letRequestLeave();
     await fileAccepted(store);
-    return pack({ after: changes.at(-1) });
+    return pack((sqlite) => readChangesAfter(sqlite, changes.at(-1)));
   }
 
   await fileAccepted(store);
