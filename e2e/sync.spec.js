@@ -62,6 +62,8 @@ test('check 9: a second phone on Free signs the first out, which is read-only un
   await button(page, 'Mark used').click();
   await expect(shown(page, 'This device is read-only')).toBeVisible();
   await expect(button(page, 'Mark used')).toBeVisible();
+  await expect(button(page, 'Sign in')).toBeHidden();
+  await button(page, 'Back').click();
   await expectAccessible(page);
 
   await signIn(page);
@@ -135,6 +137,15 @@ test('a long first sync counts its items, and shows those that have come', async
   letPagesThrough();
   await expect(button(page, 'Expiring soon: 3')).toBeVisible();
   await expect(shown(page, 'Fetching your items')).toBeHidden();
+});
+
+test('sync goes on after the clock is set back', async ({ page, signIn }) => {
+  const owner = await signIn(page, { items: [MILK] });
+  await syncNow(page);
+  await expect(shown(page, 'Everything is synced')).toBeVisible();
+  await page.clock.setFixedTime(Date.now() - DAY_MS);
+  await page.getByLabel('Reminder hour').selectOption('18:00');
+  await expect.poll(async () => (await owner.pull()).profile.reminderHour).toBe(18);
 });
 
 test('an edit that lost a conflict is restored from the history', async ({

@@ -25,7 +25,8 @@ function SyncBanner({ quiet }) {
         icon="lock-closed-outline"
         message={[t(`sync.${readOnly}`), count > 0 && t('sync.unsent', { count })].filter(Boolean).join(' ')}
         actionLabel={t('sync.signInAgain')}
-        onAction={() => dispatch(signIn())}
+        // Signing in closes every screen, and with it whatever a form holds.
+        onAction={quiet ? undefined : () => dispatch(signIn())}
         style={styles.banner}
       />
     );

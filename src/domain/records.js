@@ -61,7 +61,7 @@ export const itemFieldsSchema = z.object({
   ...describingFields,
 });
 
-export const itemSchema = z
+const itemSchema = z
   .object({
     id,
     ...itemFieldsSchema.shape,
@@ -100,7 +100,7 @@ export const templateSchema = z.object({
   deleted: z.boolean().default(false),
 });
 
-export const activitySchema = z.object({
+const activitySchema = z.object({
   id,
   itemId: id,
   spaceId: id,
@@ -113,7 +113,7 @@ export const activitySchema = z.object({
   undoes: orNull(id),
 });
 
-export const badgeSchema = z.object({ code: z.enum(BADGE_CODES), userId: id, earnedAt: instant });
+const badgeSchema = z.object({ code: z.enum(BADGE_CODES), userId: id, earnedAt: instant });
 
 export const settingsSchema = z.object({
   soonWindowDays: z.int().min(1).max(LIMITS.soonWindowDays),

@@ -62,7 +62,7 @@ export const deviceAdmitted = () => async (dispatch, _, services) => {
   if (session) await dispatch(enter(session));
 };
 
-/** Gives up on signing in, and goes back to whatever this device showed before. */
+/** Gives up on signing in, and goes back to this account's read-only copy, or else to Sign-in. */
 export const leaveDeviceLimit = () => async (dispatch, _, services) => {
   services.limitedSession = null;
   await Promise.allSettled([endSession()]);

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { endingOf } from '../../domain/history.js';
 import { formatQuantity } from '../../domain/quantity.js';
 import { restorableFields } from '../../domain/versions.js';
 import { formatDay, locale } from '../../i18n/format.js';
@@ -9,8 +10,6 @@ import { selectItem, selectSpaces } from '../../redux/selectors.js';
 import AppText from '../AppText.js';
 import Button from '../Button.js';
 import DialogFrame from '../DialogFrame.js';
-
-const stateOf = (item) => (item.deleted ? 'deleted' : item.state);
 
 /** Shows what restoring an overwritten version would change, before it does. */
 export default function VersionDialog({ id, version, close }) {
@@ -62,8 +61,8 @@ export default function VersionDialog({ id, version, close }) {
           </AppText>
         </View>
       ))}
-      {stateOf(version) !== stateOf(item) && (
-        <AppText tone="muted">{t(`detail.version.was.${stateOf(version)}`)}</AppText>
+      {endingOf(version) !== endingOf(item) && (
+        <AppText tone="muted">{t(`detail.version.was.${endingOf(version)}`)}</AppText>
       )}
     </DialogFrame>
   );
