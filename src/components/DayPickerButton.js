@@ -4,6 +4,7 @@ import { Keyboard, Platform } from 'react-native';
 import { fromLocalDate, toLocalDate } from '../domain/days.js';
 import { useTheme } from '../theme/index.js';
 import { present } from './dialogs.js';
+import { readClock } from '../services/clock.js';
 import IconButton from './IconButton.js';
 import PickerDialog from './PickerDialog.js';
 
@@ -24,7 +25,7 @@ export default function DayPickerButton({ label, day, onPick }) {
 
   async function open() {
     Keyboard.dismiss();
-    const value = day ? toLocalDate(day) : new Date();
+    const value = toLocalDate(day ?? readClock().today);
     if (Platform.OS === 'android') {
       DateTimePickerAndroid.open({ value, onValueChange: (event, picked) => onPick(fromLocalDate(picked)) });
       return;

@@ -33,7 +33,7 @@ export const TEXT_LIMITS = {
 };
 
 const sorted = (value) => (Array.isArray(value) ? [...value].sort() : value);
-const isSame = (a, b) => String(sorted(a)) === String(sorted(b));
+const readsTheSame = (a, b) => String(sorted(a)) === String(sorted(b));
 
 /** The reminders that a new item of this category starts with. */
 export const offsetsFor = (category, defaultOffsets) =>
@@ -55,7 +55,7 @@ export const repeatOf = (item) => ({ ...item, date: '', quantity: item.quantity 
 
 /** The names of the fields in which two drafts differ. */
 export const touchedIn = (draft, start) =>
-  Object.keys(draft).filter((name) => !isSame(draft[name], start[name]));
+  Object.keys(draft).filter((name) => !readsTheSame(draft[name], start[name]));
 
 function readFields(draft, schema, { locale, spaceIds, categories, locations }) {
   const { quantity, problem } = readQuantity(draft.quantity, locale);
@@ -97,6 +97,6 @@ export function readTemplateDraft(draft, context) {
  */
 export function editsOf(item, fields, touched) {
   const names = touched.includes('kind') ? [...touched, 'renewalPeriod'] : touched;
-  const changed = names.filter((name) => name in fields && !isSame(fields[name], item[name]));
+  const changed = names.filter((name) => name in fields && !readsTheSame(fields[name], item[name]));
   return Object.fromEntries(changed.map((name) => [name, fields[name]]));
 }

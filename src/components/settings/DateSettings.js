@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { LIMITS } from '../../domain/limits.js';
+import { HOUR_MS } from '../../domain/zones.js';
 import { formatTime } from '../../i18n/format.js';
 import { selectSettings } from '../../redux/selectors.js';
 import { changeSettings } from '../../redux/settingsActions.js';
@@ -9,10 +10,9 @@ import OffsetsField from '../OffsetsField.js';
 import SelectField from '../SelectField.js';
 
 const WINDOWS = Array.from({ length: LIMITS.soonWindowDays }, (_, index) => index + 1);
-// Labelled on a day when no zone changed its clocks.
 const HOURS = Array.from({ length: 24 }, (_, hour) => ({
   value: hour,
-  label: formatTime(new Date(2024, 0, 10, hour).getTime()),
+  label: formatTime(hour * HOUR_MS, 'UTC'),
 }));
 
 export default function DateSettings() {

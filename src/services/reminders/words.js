@@ -1,15 +1,14 @@
 import { PRIORITIES } from '../../domain/choices.js';
 import { daysBetween } from '../../domain/days.js';
 import { canRenew } from '../../domain/renewal.js';
+import { plainOrder } from '../../domain/order.js';
 
 const MOST_NAMED = 8;
 
-const compareText = (a, b) => (a < b ? -1 : Number(a > b));
-
 const mostPressingFirst = (a, b) =>
   PRIORITIES.indexOf(b.item.priority) - PRIORITIES.indexOf(a.item.priority) ||
-  compareText(a.dueOn, b.dueOn) ||
-  compareText(a.item.name, b.item.name);
+  plainOrder(a.dueOn, b.dueOn) ||
+  plainOrder(a.item.name, b.item.name);
 
 /** The few most pressing reminders, one for each item. A busy day is too long to sort whole. */
 function mostPressing(reminders) {
