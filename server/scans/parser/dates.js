@@ -74,23 +74,49 @@ const wordingOf = (token) => Object.keys(WORDINGS).find((kind) => token[kind]);
 
 export const mentionsDate = (text) => tokensIn(text).some((token) => !token.loose);
 
-/** Each date with the wording that announces it: the one just before it, or its heading on the line above. */
+const isDate = (token) => !wordingOf(token);
+const isLot = (kind) => kind === 'lot';
+
+function leadingRun(tokens, belongs) {
+  const end = tokens.findIndex((token) => !belongs(token));
+  return end < 0 ? tokens : tokens.slice(0, end);
+}
+
+/** The wordings at the start of `tokens` that the dates after them take in order, as in "MFG/EXP 03/26 03/28". */
+function queueOf(tokens) {
+  const run = leadingRun(tokens, wordingOf).map(wordingOf);
+  const dates = leadingRun(tokens.slice(run.length), isDate).length;
+  // "Best before / MHD" says one thing twice, and a lot's code seldom looks like a date.
+  const kinds = run.filter((kind, index) => kind !== run[index - 1]);
+  if (dates >= kinds.length) return kinds;
+  return dates > 1 ? kinds.filter((kind) => !isLot(kind)).slice(-dates) : kinds.slice(-1);
+}
+
+/** Each date with the wording that announces it: one before it on its line, or its heading on the line above. */
 function printedDates(lines) {
   const found = [];
+  const tokensByLine = lines.map((line) => tokensIn(line.text));
   let headings = [];
-  for (const line of lines) {
-    const tokens = tokensIn(line.text);
+  lines.forEach((line, place) => {
+    const tokens = tokensByLine[place];
+    const datesBelow = leadingRun(tokensByLine[place + 1] ?? [], (token) => token.firm);
     const hasFirmDate = tokens.some((token) => token.firm);
     const foundAbove = found.length;
-    tokens.forEach(({ firm, loose }, index) => {
-      const before = wordingOf(tokens[index - 1] ?? {});
-      if (!firm && (!loose || before === 'lot' || (hasFirmDate && !before))) return;
-      const announcedAs = before && before !== 'lot' ? before : headings.shift();
+    let queue = [];
+    tokens.forEach((token, index) => {
+      if (!isDate(token)) {
+        if (isDate(tokens[index - 1] ?? {})) queue = queueOf([...tokens.slice(index), ...datesBelow]);
+        return;
+      }
+      const { firm, loose } = token;
+      const before = queue.shift();
+      if (loose && (isLot(before) || (hasFirmDate && !before))) return;
+      const announcedAs = before && !isLot(before) ? before : headings.shift();
       if (firm || announcedAs) found.push({ text: firm ?? loose, announcedAs, line });
     });
-    headings =
-      found.length > foundAbove ? [] : tokens.map(wordingOf).filter((kind) => kind && kind !== 'lot');
-  }
+    const unused = found.length > foundAbove ? queue : tokens.map(wordingOf);
+    headings = unused.filter((kind) => kind && !isLot(kind));
+  });
   return found;
 }
 

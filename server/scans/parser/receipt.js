@@ -60,7 +60,7 @@ function rowOf({ text, confidence }) {
 const isProduct = ({ words, letters, isRefund }) =>
   /\p{L}{3}/u.test(words) &&
   !isRefund &&
-  ![PAYMENT, CHARGE, ADJUSTMENT, EXPIRY].some((pattern) => pattern.test(letters));
+  ![TOTAL, PAYMENT, CHARGE, ADJUSTMENT, EXPIRY].some((pattern) => pattern.test(letters));
 
 const explains = (rate, price) => Math.abs(rate.quantity * rate.each - price) < 0.02;
 
@@ -80,11 +80,16 @@ function productOf(row, neighbours) {
   };
 }
 
+const isPriced = (row) => row.price !== undefined;
+const isTotal = (row) => TOTAL.test(row.letters);
+
 /** Without a known word for it, the total is the last price that is the sum of all those above it. */
 function totalIndexOf(rows) {
-  const worded = rows.findIndex((row) => TOTAL.test(row.letters));
+  // Above the first sale, "Total" is a column's heading or a brand.
+  const firstSale = rows.findIndex((row) => isPriced(row) && (row.rate || isProduct(row)));
+  const worded = firstSale < 0 ? -1 : rows.findIndex((row, index) => index > firstSale && isTotal(row));
   if (worded >= 0) return worded;
-  const priced = rows.filter((row) => row.price !== undefined);
+  const priced = rows.filter((row) => isPriced(row) && !isTotal(row));
   const sumOf = (list) => list.reduce((sum, row) => sum + (row.isRefund ? -row.price : row.price), 0);
   const isSum = (row, index) => index >= 2 && Math.abs(sumOf(priced.slice(0, index)) - row.price) < 0.005;
   return rows.indexOf(priced.findLast(isSum));
@@ -98,14 +103,15 @@ export function receiptOf(lines) {
   const products = bought.flatMap((row, index) => {
     if (!isProduct(row)) return [];
     const [above, below] = [bought[index - 1], bought[index + 1]];
-    if (row.price !== undefined) return [productOf(row, [below, above])];
+    if (isPriced(row)) return [productOf(row, [below, above])];
     // Weighed goods have their name on one line, and weight and price on the next.
-    const pricedBelow = below?.rate && below.price !== undefined && !isProduct(below);
+    const pricedBelow = below?.rate && isPriced(below) && !isProduct(below);
     return pricedBelow ? [productOf({ ...row, rate: below.rate }, [])] : [];
   });
+  const statesSum = (row, index) => isTotal(row) && rows.slice(index, index + 2).some(isPriced);
   return {
     products,
-    hasTotal: totalAt >= 0,
-    hasPayment: rows.some((row) => row.price !== undefined && PAYMENT.test(row.letters)),
+    hasTotal: totalAt >= 0 || rows.some(statesSum),
+    hasPayment: rows.some((row) => isPriced(row) && PAYMENT.test(row.letters)),
   };
 }

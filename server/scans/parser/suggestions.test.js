@@ -41,6 +41,15 @@ describe('a label', () => {
     ['MFG 01/2026 EXP 01/2028', '2028-01-31'],
     ['LOT MFG EXP|A2231 01/2026 01/2028', '2028-01-31'],
     ['PACKED ON USE BY|04/01/27 11/01/27', '2027-01-11'],
+    ['MFG/EXP 03/2026 03/2028', '2028-03-31'],
+    ['EXP/MFG 03/28 03/26', '2028-03-31'],
+    ['MFG/EXP 03/2026|03/2028', '2028-03-31'],
+    ['Packed on: Use by: 02/01/2027 14/01/2027', '2027-01-14'],
+    ['Packed on / Best before / MHD 02/01/2027 14/01/2027', '2027-01-14'],
+    ['LOT/EXP 140327 03/2028', '2028-03-31'],
+    ['MFG/EXP/LOT 03/2026 03/2028 A2231', '2028-03-31'],
+    ['Best before: see lid. Packed 02/01/2027', null],
+    ['Best before: see lid. Batch 140327', null],
     ['Display until 10/01/27 Use by 12/01/27', '2027-01-12'],
     ['Sell by 10/01/27', '2027-01-10'],
     ['Best before: see lid|L2231 A|14/03/27', '2027-03-14'],
@@ -107,6 +116,11 @@ describe('a label', () => {
     }
   });
 
+  test('may carry the word "Total"', () => {
+    const [{ name, date }] = read('Total|Greek yogurt|14/03/2027');
+    assert.deepEqual([name, date], ['Greek yogurt', '2027-03-14']);
+  });
+
   test('with only a date leaves the name empty', () => {
     assert.deepEqual(rowsOf('EXP 05/2028'), ['1 ']);
   });
@@ -132,6 +146,12 @@ Clubcard saving -0.50|Coupon 0.30|CARRIER BAG 0.10|SUBT0TAL 5.80|VAT 20% 0.97|TO
 
   test('knows a total by its sum when it has another name', () => {
     assert.deepEqual(rowsOf('Shop|Kaas 2.00|Melk 1.50|Totaal 3.50|Pinnen 3.50'), ['1 Kaas', '1 Melk']);
+  });
+
+  test('reads past a total that stands above the products', () => {
+    for (const top of ['ITEM TOTAL', '06/01/2027 14.32|ITEM TOTAL', 'Amount due 2.55']) {
+      assert.deepEqual(rowsOf(`Shop|${top}|Milk 1.45|Bread 1.10|TOTAL 2.55`), ['1 Milk', '1 Bread'], top);
+    }
   });
 
   test('mends what the recognizer confuses', () => {
@@ -171,6 +191,7 @@ Clubcard saving -0.50|Coupon 0.30|CARRIER BAG 0.10|SUBT0TAL 5.80|VAT 20% 0.97|TO
       'Shop|06/01/2027|Milk 1.45|Bread 1.10|TOTAL 2.55',
       'Shop|06/01/2027|Milk 1.45',
       'Shop|06/01/2027|TOTAL 2.55',
+      'Shop|06/01/2027|TOTAL|2.55',
       'Shop|Milk 1.45|TOTAL 1.45|VISA 1.45|EXP 03/2029',
       'Shop|Milk 1.45|Bread 1.10|Jam 2.00|TOTAL 4.55|Coupon expires 31/01/2027',
     ];
