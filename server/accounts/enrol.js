@@ -2,6 +2,7 @@ import { createHmac } from 'node:crypto';
 import { DEFAULT_SPACE } from '../../src/domain/choices.js';
 import { LOCAL_ISSUER } from '../auth/localIdentity.js';
 import { signOutDevices } from '../devices/devices.js';
+import { HttpError } from '../http/errors.js';
 import { lockHouseholds } from './accounts.js';
 
 /** A UUID that is the same whenever it is made from the same secret and parts. */
@@ -23,6 +24,13 @@ async function newAccountId(trx, secret, { issuer, subject }) {
 async function createAccount(trx, person, now) {
   const { secret } = await trx.selectFrom('server').select('secret').executeTakeFirstOrThrow();
   const id = await newAccountId(trx, secret, person);
+  // A local account keeps its id when Google takes it over.
+  const holder = await trx.selectFrom('accounts').select('issuer').where('id', '=', id).executeTakeFirst();
+  if (holder && holder.issuer !== person.issuer) {
+    const message =
+      'This account now signs in with Google. Ask whoever runs the server to turn Google sign-in on.';
+    throw new HttpError(409, 'google_account', message);
+  }
   await trx
     .insertInto('accounts')
     .values({ id, ...person, createdAt: now })

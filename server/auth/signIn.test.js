@@ -102,6 +102,11 @@ onEachDatabase('sign-in', (start) => {
     assert.equal(outcomeOf(await callerAt(server.url, local.token)('GET', '/sync')), '401 signed_out');
     const namesake = await signInAt(server.url, await google.issueIdToken({ ...PERSON, sub: 'another' }));
     assert.notEqual(namesake.id, owner.id);
+
+    const idToken = await localServer.app.identity.issueIdToken(PERSON);
+    const refused = await localServer.call('POST', '/auth/google', { idToken, device: local.device });
+    assert.equal(outcomeOf(refused), '409 google_account');
+    assert.equal(outcomeOf(await owner.call('GET', '/sync')), '200');
   });
 
   test('local sign-in asks for a missing access code and keeps typed text as text', async (t) => {
