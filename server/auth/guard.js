@@ -1,9 +1,11 @@
 import { admitIfRoom } from '../devices/devices.js';
 import { HttpError } from '../http/errors.js';
 import { digestOf } from '../tokens.js';
-import { findSession, transactAs } from './sessions.js';
+import { findSession, sessionRefusal, transactAs } from './sessions.js';
 
 const BEARER = /^Bearer +(\S+)$/i;
+// No list shows a sign-in that waits past the device limit, so nobody could end it.
+const LONGEST_WAIT_MS = 60 * 60_000;
 
 async function identify(request) {
   const app = request.server;
@@ -13,11 +15,14 @@ async function identify(request) {
   if (refusal) return refusal;
 
   Object.assign(request, { account, device });
-  app.presence.note(device, 'lastSeen');
   if (device.limited) {
+    // Until a device is admitted, its `lastSeen` stays the time of its sign-in.
+    if (app.now() - device.lastSeen >= LONGEST_WAIT_MS) return sessionRefusal('signed_out');
     device.limited = !(await transactAs(request, (trx) => admitIfRoom(trx, account.id, device.key)));
   }
-  if (device.limited && request.routeOptions.config.access !== 'limited') {
+  if (!device.limited) {
+    app.presence.note(device, 'lastSeen');
+  } else if (request.routeOptions.config.access !== 'limited') {
     return new HttpError(403, 'device_limit', 'Sign out another device or change plan to use this one.');
   }
   return null;

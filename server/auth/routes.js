@@ -42,18 +42,6 @@ export default async function authRoutes(app) {
   await app.register(formBody);
   await app.register(browserPages);
 
-  app.get(
-    '/auth/config',
-    {
-      config: { access: 'public' },
-      schema: {
-        summary: 'Tell which sign-in this server offers',
-        response: { 200: z.object({ provider: z.enum(['google', 'local']) }) },
-      },
-    },
-    async () => ({ provider: app.identity.provider }),
-  );
-
   app.post(
     '/auth/token',
     {

@@ -23,13 +23,12 @@ const sessionRows = prepared((db, tokenHash) =>
     .where('tokenHash', '=', tokenHash),
 );
 
+export const sessionRefusal = (code) => new HttpError(401, code, WHY_NOT[code]);
+
 /** `{ account, device }` for a live session, and `{ refusal }` for any other. */
 export async function findSession(db, tokenHash) {
   const [row] = tokenHash ? await sessionRows(db, tokenHash) : [];
-  if (!row || row.endedAs) {
-    const code = row?.endedAs ?? 'unknown_session';
-    return { refusal: new HttpError(401, code, WHY_NOT[code]) };
-  }
+  if (!row || row.endedAs) return { refusal: sessionRefusal(row?.endedAs ?? 'unknown_session') };
   const { deviceKey: key, deviceId: id, active, lastSeen, lastSyncedAt } = row;
   const account = Object.assign(row, { householdSpaces: JSON.parse(row.householdSpaces) });
   return { account, device: { key, id, limited: !active, lastSeen, lastSyncedAt } };

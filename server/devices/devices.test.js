@@ -7,7 +7,8 @@ import { onEachDatabase } from '../testing/databases.js';
 import { columnOf, outcomeOf } from '../testing/households.js';
 import { anItem } from '../testing/records.js';
 
-const PUBLIC = /^\w+ \/(health|openapi\.json|auth\/(config|authorize|callback|local|token|google))$/;
+const PUBLIC = /^\w+ \/(health|openapi\.json|auth\/(authorize|callback|local|token|google))$/;
+const MINUTE_MS = 60_000;
 const FOR_LIMITED = [
   'GET /billing',
   'GET /devices',
@@ -37,6 +38,39 @@ onEachDatabase('devices', (start) => {
     assert.deepEqual([after.devices.map((one) => one.current), after.deviceLimitReached], [[true], false]);
     assert.equal(outcomeOf(await b.call('GET', '/sync')), '200');
     assert.equal(outcomeOf(await a.call('GET', '/sync')), '401 signed_out');
+  });
+
+  test('a sign-in that waits for an hour ends, however often it asks, and can be made again', async (t) => {
+    const server = await start(t);
+    const active = await server.signIn();
+    const waiting = await server.signIn();
+    server.clock.advance(59 * MINUTE_MS);
+    assert.equal(outcomeOf(await waiting.call('GET', '/devices')), '200');
+    server.clock.advance(MINUTE_MS);
+    assert.equal(outcomeOf(await waiting.call('GET', '/devices')), '401 signed_out');
+    assert.equal(outcomeOf(await active.call('POST', '/auth/signout')), '200');
+    assert.equal(outcomeOf(await waiting.call('GET', '/sync')), '401 signed_out');
+
+    const again = await server.signIn('Owner', { device: waiting.device });
+    server.clock.advance(120 * MINUTE_MS);
+    assert.equal(outcomeOf(await again.call('GET', '/sync')), '200');
+    assert.equal(outcomeOf(await waiting.call('GET', '/sync')), '401 signed_out');
+  });
+
+  test('a device that a downgrade signed out gets its full hour at the next sign-in', async (t) => {
+    const server = await start(t);
+    const kept = await server.signIn('Owner', { tier: 'plus' });
+    const dropped = await server.signIn();
+    await kept.call('PUT', '/billing', { tier: 'free' });
+    server.clock.advance(120 * MINUTE_MS);
+    assert.equal(outcomeOf(await dropped.call('GET', '/sync')), '401 signed_out');
+
+    const back = await server.signIn('Owner', { device: dropped.device });
+    server.clock.advance(59 * MINUTE_MS);
+    assert.equal(outcomeOf(await back.call('GET', '/sync')), '403 device_limit');
+    await back.call('POST', `/devices/${kept.device.id}/signout`);
+    server.clock.advance(120 * MINUTE_MS);
+    assert.equal(outcomeOf(await back.call('GET', '/sync')), '200');
   });
 
   test('phones that sign in together never pass the limit', async (t) => {

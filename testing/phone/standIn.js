@@ -118,7 +118,6 @@ export function createStandIn({ profile, deviceCount = 0, routes }) {
 
   /** A test may add or replace a route. A handler returns the JSON body, or a Response. */
   standIn.routes = {
-    'GET /auth/config': () => ({ provider: 'google' }),
     'GET /auth/authorize': ({ query }) => {
       const location = `${query.get('redirect_uri')}?code=code&state=${query.get('state')}`;
       return new Response(null, { status: 302, headers: { location } });
