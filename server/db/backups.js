@@ -1,24 +1,36 @@
-import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { chmod, mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
+import { chmod, copyFile, mkdir, mkdtemp, open, rename, rm } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
-import { promisify } from 'node:util';
 import Database from 'better-sqlite3';
 import { SettingError } from '../config.js';
 import { openDatabase } from './database.js';
 import { startNewEpoch } from './epoch.js';
+import { runTool, runToolOn } from './postgresTools.js';
 
 const ALL_PAGES = 2 ** 31 - 1;
 
 const notABackup = (file) => new SettingError(`${file} is not a backup of this kind of database.`);
 
-async function runTool(name, args) {
+/** Runs `work(staging)` with a private folder inside `folder`. A refusal to write there names `target`. */
+async function withStaging(folder, target, work) {
   try {
-    return (await promisify(execFile)(name, args)).stdout;
+    await mkdir(folder, { recursive: true, mode: 0o700 });
+    const staging = await mkdtemp(join(folder, '.staging-'));
+    return await work(staging).finally(() => rm(staging, { recursive: true }));
   } catch (error) {
-    // The error's own message repeats the arguments, and with them the database's password.
-    const why = error.code === 'ENOENT' ? "install PostgreSQL's client tools" : error.stderr.trim();
-    throw new SettingError(`${name} failed: ${why}`);
+    if (error instanceof Database.SqliteError)
+      throw new SettingError(`The database cannot be copied (${error.message}).`);
+    throw error.syscall ? new SettingError(`${target} cannot be written (${error.code}).`) : error;
+  }
+}
+
+async function requireReadable(file) {
+  try {
+    const handle = await open(file);
+    await handle.read().finally(() => handle.close());
+  } catch (error) {
+    if (error.code === 'ENOENT') throw new SettingError(`There is no backup at ${file}.`);
+    throw new SettingError(`${file} cannot be read (${error.code}).`);
   }
 }
 
@@ -61,22 +73,21 @@ const SQLITE = {
     await copySqlite(sqliteFile, file);
   },
 
-  async restore(config, file) {
-    if (!isSoundSqlite(file)) throw notABackup(file);
-    await mkdir(config.dataDir, { recursive: true, mode: 0o700 });
-    // The copy gets its new epoch before it goes live, so the old data is never served under the old one.
-    const staging = await mkdtemp(join(config.dataDir, 'restore-'));
-    try {
+  restore: (config, file) =>
+    withStaging(config.dataDir, `DATA_DIR ${config.dataDir}`, async (staging) => {
+      // SQLite writes beside a file even to read it, and a backup's folder may be read-only.
       const sqliteFile = join(staging, 'restored.sqlite');
-      await copySqlite(file, sqliteFile);
+      for (const suffix of ['', '-wal'].filter((one) => existsSync(file + one))) {
+        await copyFile(file + suffix, sqliteFile + suffix);
+        await chmod(sqliteFile + suffix, 0o600);
+      }
+      if (!isSoundSqlite(sqliteFile)) throw notABackup(file);
+      // The copy gets its new epoch before it goes live, so the old data is never served under the old one.
       await renewEpoch({ ...config, sqliteFile });
       const replaced = await setAsideSqlite(config);
       await copySqlite(sqliteFile, config.sqliteFile);
       return replaced;
-    } finally {
-      await rm(staging, { recursive: true });
-    }
-  },
+    }),
 };
 
 async function setAsideSqlite(config) {
@@ -94,14 +105,13 @@ async function setAsideSqlite(config) {
 const POSTGRES = {
   extension: 'dump',
 
-  save: ({ databaseUrl }, file) =>
-    runTool('pg_dump', ['--format=custom', `--file=${file}`, `--dbname=${databaseUrl}`]),
+  save: ({ databaseUrl }, file) => runToolOn(databaseUrl, 'pg_dump', ['--format=custom', `--file=${file}`]),
 
   async restore(config, file) {
     if (!(await runTool('pg_restore', ['--list', file])).includes('signInSteps')) throw notABackup(file);
     const replaced = await backUp(config);
     const flags = ['--clean', '--if-exists', '--no-owner', '--no-privileges', '--single-transaction'];
-    await runTool('pg_restore', [...flags, `--dbname=${config.databaseUrl}`, file]);
+    await runToolOn(config.databaseUrl, 'pg_restore', [...flags, file]);
     await renewEpoch(config);
     return replaced;
   },
@@ -117,22 +127,18 @@ export async function backUp(config, wantedFile) {
   if (existsSync(file)) throw new SettingError(`${file} exists already: name a new file.`);
 
   // Written in a private folder, so that nobody sees a part of it or reads it before it is locked down.
-  await mkdir(dirname(file), { recursive: true, mode: 0o700 });
-  const staging = await mkdtemp(join(dirname(file), '.backup-'));
-  try {
+  await withStaging(dirname(file), file, async (staging) => {
     const partial = join(staging, 'partial');
     await save(config, partial);
     await chmod(partial, 0o600);
     await rename(partial, file);
-  } finally {
-    await rm(staging, { recursive: true });
-  }
+  });
   return file;
 }
 
 /** Replaces the data by a backup under a new epoch. Returns where the replaced data was kept, if there was any. */
 export async function restore(config, file) {
   if (!file) throw new SettingError('Name the backup file to restore.');
-  if (!existsSync(file)) throw new SettingError(`There is no backup at ${file}.`);
+  await requireReadable(file);
   return kindOf(config).restore(config, resolve(file));
 }
