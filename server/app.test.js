@@ -3,7 +3,10 @@ import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { gzipSync } from 'node:zlib';
+import { sql } from 'kysely';
 import { readConfig, SettingError } from './config.js';
+import { openDatabase } from './db/database.js';
+import { onPostgres } from './testing/databases.js';
 import { outcomeOf } from './testing/households.js';
 import { anItem } from './testing/records.js';
 import { startTestServer, temporaryFolder } from './testing/server.js';
@@ -28,6 +31,8 @@ test('a bad setting is named in a sentence', async (t) => {
   };
   for (const [name, value] of Object.entries(bad))
     assert.throws(() => readConfig({ [name]: value }), naming(name));
+  for (const everyone of ['0.0.0.0/0', 'loopback, ::/0'])
+    assert.throws(() => readConfig({ TRUST_PROXY: everyone }), naming('TRUST_PROXY'));
 
   const { url, env } = await start(t);
   for (const [name, value] of Object.entries({
@@ -37,6 +42,21 @@ test('a bad setting is named in a sentence', async (t) => {
   })) {
     await assert.rejects(startTestServer({ env: { [name]: value } }), naming(name));
   }
+});
+
+onPostgres('settings', (startOnPostgres) => {
+  test('a user who does not own the database is named in a sentence', async (t) => {
+    const { db, env } = await startOnPostgres(t);
+    const asGuest = readConfig({
+      ...env,
+      DATABASE_URL: env.DATABASE_URL.replace('user=postgres', 'user=guest'),
+    });
+    await sql`create role guest login`.execute(db);
+    await assert.rejects(openDatabase(asGuest), naming('must own the database'));
+    await sql`revoke create on schema public from public`.execute(db);
+    await sql`drop table kysely_migration, kysely_migration_lock`.execute(db);
+    await assert.rejects(openDatabase(asGuest), naming('must own the database'));
+  });
 });
 
 test('the browser build is served, and its screens load it', async (t) => {

@@ -32,8 +32,9 @@ const SETTINGS = {
     z
       .string()
       .transform((text) => text.split(',').map((part) => part.trim()))
-      .pipe(z.array(z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]))),
-    'a list of IP addresses or ranges, separated by commas',
+      .pipe(z.array(z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])))
+      .refine((list) => !list.some((range) => range.endsWith('/0'))),
+    'a list of IP addresses or ranges, separated by commas, and no /0, which would let any caller claim any address',
   ],
 };
 

@@ -11,6 +11,7 @@ const MIGRATIONS = { '001-schema': schema };
 // PostgreSQL's deadlock and duplicate key: another process got there first, and a rerun sees its work.
 const LOST_RACE = ['40P01', '23505'];
 const MAX_ATTEMPTS = 5;
+const NOT_PERMITTED = '42501';
 
 export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
 
@@ -37,7 +38,10 @@ export async function openDatabase(config) {
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
   if (error) {
     await db.destroy();
-    throw error;
+    if (error.code !== NOT_PERMITTED) throw error;
+    throw new SettingError(
+      `The user in DATABASE_URL must own the database and its tables (${error.message}).`,
+    );
   }
   return db;
 }
