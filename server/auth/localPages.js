@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { requiredText } from '../../src/domain/records.js';
+import { addressSchema, BAD_ADDRESS } from '../accounts/address.js';
 import { tooManyRequests } from '../http/rateLimits.js';
 import { appRequestSchema, checkRedirect, handOver } from './handoff.js';
 import { NAME_LENGTH } from './idTokens.js';
@@ -9,12 +10,11 @@ const WRONG_CODES_A_MINUTE = 10;
 
 const typed = z.string().max(2000).default('');
 const nameSchema = requiredText(NAME_LENGTH);
-const emailSchema = requiredText(254).pipe(z.email({ pattern: z.regexes.unicodeEmail }));
 
 function problemsOf(name, email, hasAccess) {
   return {
     ...(!name.success && { name: `Enter your name, in up to ${NAME_LENGTH} characters.` }),
-    ...(!email.success && { email: 'Enter an e-mail address, such as name@example.com.' }),
+    ...(!email.success && { email: BAD_ADDRESS }),
     ...(!hasAccess && { access_code: 'Enter this server’s access code.' }),
   };
 }
@@ -66,7 +66,7 @@ export default async function localPages(app) {
       checkRedirect(appRequest, request);
       const hasAccess = await isAccessCode(request, values.access_code);
       const name = nameSchema.safeParse(values.name);
-      const email = emailSchema.safeParse(values.email);
+      const email = addressSchema.safeParse(values.email);
       const problems = problemsOf(name, email, hasAccess);
       if (Object.keys(problems).length > 0) {
         return sendPage(

@@ -131,6 +131,24 @@ onEachDatabase('sign-in', (start) => {
     assert.equal((await signInAt(server.url, tokens.id_token)).profile.email, 'owner@example.com');
   });
 
+  test('local sign-in and invites take the same addresses', async (t) => {
+    const server = await start(t);
+    const owner = await server.signIn('Owner', { tier: 'family_plus' });
+    for (const email of ['guest@home', 'guest@example.com,', 'guest@example..com']) {
+      const answers = [await submitLocal(server, { email }), await owner.call('POST', '/invites', { email })];
+      assert.deepEqual(
+        answers.map((answer) => answer.status),
+        [400, 400],
+        email,
+      );
+    }
+    const email = 'Invité@example.com';
+    const { body: tokens } = await redeem(server, answerIn(await submitLocal(server, { email })).code);
+    const { profile } = await signInAt(server.url, tokens.id_token);
+    const { body: invite } = await owner.call('POST', '/invites', { email: email.normalize('NFD') });
+    assert.deepEqual([profile.email, invite.email], ['invité@example.com', 'invité@example.com']);
+  });
+
   test('a code needs its verifier and expires, and guessing the access code is cut short', async (t) => {
     const server = await start(t);
     assert.equal((await redeem(server, answerIn(await submitLocal(server)).code, 'wrong')).status, 400);

@@ -1,17 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { z } from 'zod';
 import { DAY_MS } from '../../src/domain/days.js';
 import { LIMITS } from '../../src/domain/limits.js';
 import { TIERS } from '../../src/domain/tiers.js';
+import { addressSchema, BAD_ADDRESS } from '../accounts/address.js';
 import { HttpError } from '../http/errors.js';
 import { endFamily, ensureFamily, join, membersOf, requireOwner } from './membership.js';
-
-const addressSchema = z
-  .string()
-  .trim()
-  .toLowerCase()
-  .max(254)
-  .pipe(z.email({ pattern: z.regexes.html5Email }).regex(/@.+\./));
 
 const noSuchInvite = () => new HttpError(404, 'not_found', 'That invite is no longer open.');
 
@@ -44,7 +37,7 @@ export async function invite(trx, { account: caller, now }, typedAddress) {
   if (account.familyId) requireOwner(account);
   if (!TIERS[account.tier].family) throw new HttpError(403, 'tier', 'Invites need a family plan.');
   const { success, data: email } = addressSchema.safeParse(typedAddress);
-  if (!success) throw new HttpError(400, 'bad_email', 'Enter an e-mail address, such as name@example.com.');
+  if (!success) throw new HttpError(400, 'bad_email', BAD_ADDRESS);
 
   const { familyId } = account;
   const members = await membersOf(trx, familyId);
