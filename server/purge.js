@@ -3,6 +3,7 @@ import { DAY_MS } from '../src/domain/days.js';
 import { LIMITS } from '../src/domain/limits.js';
 import { lockHouseholds } from './accounts/accounts.js';
 import { transact } from './db/database.js';
+import { isUnnamed } from './media/photos.js';
 import { forgetOverwritten, rewriteItems } from './sync/rewrite.js';
 
 const PURGE_EVERY_MS = 60 * 60 * 1000;
@@ -38,14 +39,8 @@ async function purgeItems(db, cutoff) {
   }
 }
 
-function purgePhotos(db, cutoff) {
-  const namedIn = (table) => db.selectFrom(table).select('id').whereRef('photoHandle', '=', 'photos.handle');
-  return db
-    .deleteFrom('photos')
-    .where('createdAt', '<=', cutoff)
-    .where(({ not, exists }) => not(exists(namedIn('items'))).and(not(exists(namedIn('activity')))))
-    .execute();
-}
+const purgePhotos = (db, cutoff) =>
+  db.deleteFrom('photos').where('createdAt', '<=', cutoff).where(isUnnamed).execute();
 
 /** A device that pushed at some time before `cutoff` was by then done with every id that it left out. */
 async function purgeChangeIds(db, cutoff) {

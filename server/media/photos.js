@@ -7,14 +7,15 @@ export const MAX_WAITING_UPLOADS = 200;
 // An overwritten version in an item's history keeps its photo, so that restoring it brings the photo back.
 const NAMING_TABLES = ['items', 'activity'];
 
-/** Matches a person's uploads that no item names. */
-const waitingUploadOf = (uploaderId) => (eb) =>
-  eb.and([
-    eb('uploaderId', '=', uploaderId),
-    ...NAMING_TABLES.map((table) =>
+/** Matches the photos that no item names. */
+export const isUnnamed = (eb) =>
+  eb.and(
+    NAMING_TABLES.map((table) =>
       eb.not(eb.exists(eb.selectFrom(table).select('id').whereRef('photoHandle', '=', 'photos.handle'))),
     ),
-  ]);
+  );
+
+const waitingUploadOf = (uploaderId) => (eb) => eb.and([eb('uploaderId', '=', uploaderId), isUnnamed(eb)]);
 
 const noSuchPhoto = () => new HttpError(404, 'not_found', 'There is no such photo.');
 
