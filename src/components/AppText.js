@@ -1,11 +1,14 @@
+import { memo } from 'react';
 import { Text } from 'react-native';
 import { makeStyles, TYPE } from '../theme/index.js';
 
-export default function AppText({ variant = 'body', tone = 'text', style, ...props }) {
+function AppText({ variant = 'body', tone = 'text', style, ...props }) {
   const styles = useStyles();
   const tones = useTones();
   return <Text style={[styles[variant], tones[tone], style]} {...props} />;
 }
+
+export default memo(AppText);
 
 const useStyles = makeStyles(() => TYPE);
 const useTones = makeStyles((colors) =>

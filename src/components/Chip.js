@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { makeStyles, RADIUS, SPACE, useTheme } from '../theme/index.js';
 import AppText from './AppText.js';
 import Icon from './Icon';
+import { memoControl } from './memoControl.js';
 import Tappable from './Tappable.js';
 
 /** A button; a checkbox when `selected` is given; or a way to take something out when `removable`. */
-export default function Chip({ label, selected, icon, removable, role, ...props }) {
+function Chip({ label, selected, icon, removable, role, ...props }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const tone = selected ? 'onBrand' : 'brandText';
@@ -30,6 +31,8 @@ export default function Chip({ label, selected, icon, removable, role, ...props 
     </Tappable>
   );
 }
+
+export default memoControl(Chip);
 
 const useStyles = makeStyles((colors) => ({
   target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: 2 },

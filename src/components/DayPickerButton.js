@@ -2,9 +2,9 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
 import { fromLocalDate, toLocalDate } from '../domain/days.js';
+import { readClock } from '../services/clock.js';
 import { useTheme } from '../theme/index.js';
 import { present } from './dialogs.js';
-import { readClock } from '../services/clock.js';
 import IconButton from './IconButton.js';
 import PickerDialog from './PickerDialog.js';
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -14,7 +15,7 @@ import ItemQuantity, { amountOf } from './ItemQuantity.js';
 const ICON = 18;
 
 /** What does not fit beside the label moves under it. */
-function Fact({ icon, field, value, children }) {
+const Fact = memo(function Fact({ icon, field, value, children }) {
   const { t } = useTranslation();
   const colors = useTheme();
   return (
@@ -32,7 +33,7 @@ function Fact({ icon, field, value, children }) {
       )}
     </View>
   );
-}
+});
 
 export default function ItemFacts({ item }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { PRIORITIES } from '../../domain/choices.js';
 import { daysBetween } from '../../domain/days.js';
-import { canRenew } from '../../domain/renewal.js';
 import { plainOrder } from '../../domain/order.js';
+import { canRenew } from '../../domain/renewal.js';
 
 const MOST_NAMED = 8;
 
