@@ -9,6 +9,9 @@ import { askBeforePageCloses } from '../../services/pageClosing';
 import { BAR_TEXT_SCALE } from '../../utils/useLargeText.js';
 import { askToDiscard } from './askToDiscard.js';
 
+// Most saves are over sooner, and a spinner would only flicker.
+const SPINNER_AFTER_MS = 200;
+
 /**
  * A screen with Save, which asks before a changed form is left.
  * `onSave(fields)` resolves to whether they were saved, and then `onSaved()` leaves.
@@ -31,8 +34,9 @@ export default function FormScreen({ form, changed, onSave, onSaved, ...screen }
     if (!fields) return;
     Keyboard.dismiss();
     stage.current = 'saving';
-    setBusy(true);
+    const slow = setTimeout(() => setBusy(true), SPINNER_AFTER_MS);
     const saved = await onSave(fields);
+    clearTimeout(slow);
     stage.current = saved ? 'saved' : 'editing';
     if (saved) onSaved();
     else setBusy(false);
