@@ -94,9 +94,20 @@ test('a finger swipes a row, and holds one to select it', async ({ page, signIn 
   const { y: top } = await itemRow(page, 'Crème fraîche').boundingBox();
   const y = top + 30;
 
-  await touch('touchStart', { x: 300, y });
-  for (let x = 280; x > 60; x -= 20) await touch('touchMove', { x, y });
-  await touch('touchEnd');
+  async function swipe() {
+    await touch('touchStart', { x: 300, y });
+    for (let x = 280; x > 60; x -= 20) await touch('touchMove', { x, y });
+    await touch('touchEnd');
+    await expect(button(page, 'Used')).toBeInViewport({ ratio: 1 });
+  }
+
+  await swipe();
+  await button(page, 'Select').click();
+  await itemRow(page, 'Yoghurt').click();
+  await expect(page.getByRole('heading', { name: '1 selected' })).toBeVisible();
+  await button(page, 'Stop selecting').click();
+
+  await swipe();
   await button(page, 'Used').click();
   await expectRows(page, ['Yoghurt', 'Aspirin']);
 

@@ -51,10 +51,11 @@ export default function ItemList({ list }) {
   const itemAt = useCallback((y) => itemUnder(y, scroller.current), []);
   const { gesture, swipedId, shown, close, takesPress } = useSwipe({ enabled: !selection, itemAt });
 
+  // An open tray that is no longer drawn would still take the next tap.
+  useEffect(close, [close, rows, selection]);
   useEffect(() => {
-    close();
     if (scroller.current.getAbsoluteLastScrollOffset() > 0) scroller.current.scrollToTop({ animated: false });
-  }, [view, close]);
+  }, [view]);
 
   const open = useCallback(
     ({ id }) => takesPress() || navigation.navigate('ItemDetail', { id }),
