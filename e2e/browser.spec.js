@@ -66,8 +66,9 @@ test('with no connection it starts, and opens screens that were never visited', 
   await expect(page.getByText('Milk')).toBeVisible();
   await page.getByRole('tab', { name: 'Inventory' }).click();
   await expect(page.getByText('Offline – changes will sync').last()).toBeVisible();
-  const fonts = () => page.evaluate(() => [...new Set([...document.fonts].map((face) => face.status))]);
-  await expect.poll(fonts).toEqual(['loaded']);
+  // Some fonts are fetched only for the letters that need them, so each is asked for here.
+  const loadFonts = () => Promise.all([...document.fonts].map(async (face) => (await face.load()).status));
+  expect(new Set(await page.evaluate(loadFonts))).toEqual(new Set(['loaded']));
 });
 
 test.describe('a new release', () => {

@@ -24,7 +24,13 @@ export function trackPresence(app) {
       await transact(app.db, async (trx) => {
         for (const { column, time, keys } of saving) {
           for (const chunk of chunksOf([...keys])) {
-            await trx.updateTable('devices').set(column, time).where('key', 'in', chunk).execute();
+            // A sign-in, or another process, may have written a later time meanwhile.
+            await trx
+              .updateTable('devices')
+              .set(column, time)
+              .where('key', 'in', chunk)
+              .where((eb) => eb(eb.fn.coalesce(column, eb.lit(0)), '<', time))
+              .execute();
           }
         }
       });

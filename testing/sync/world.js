@@ -33,7 +33,7 @@ async function takeOver(token) {
   const headers = { authorization: `Bearer ${token}` };
   const [oldPhone] = JSON.parse((await deliver({ url: '/devices', headers })).text).devices;
   const { text } = await deliver({ method: 'POST', url: `/devices/${oldPhone.id}/signout`, headers });
-  assert.equal(JSON.parse(text).deviceLimitReached, false);
+  assert.equal(JSON.parse(text).deviceLimitReached, false, text);
 }
 
 const addMember = (familyId, userId, role = 'member') =>
