@@ -105,9 +105,10 @@ export default [
     languageOptions: { globals: { ...globals.jest, ...globals.commonjs } },
   },
   {
-    files: ['**/*.web.js', 'public/**', 'e2e/**', 'bench/**'],
+    files: ['**/*.web.js', 'e2e/**', 'bench/**'],
     languageOptions: { globals: globals.browser },
   },
+  { files: ['public/**'], languageOptions: { globals: globals.serviceworker } },
   // Playwright's fixtures take a callback named `use` and must destructure their first argument.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
   {

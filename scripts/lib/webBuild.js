@@ -49,6 +49,7 @@ export async function writeServiceWorker(folder) {
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/auth\//, /^\/health/, /^[^?]*\.\w+(\?|$)/],
     swDest: join(folder, 'sw.js'),
+    importScripts: ['/notificationTaps.js'],
     inlineWorkboxRuntime: true,
     mode: 'production',
     sourcemap: false,

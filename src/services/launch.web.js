@@ -4,8 +4,15 @@ import { savedSession } from './savedSession.js';
 
 export const signInRedirect = () => `${location.origin}/signed-in`;
 
+const launchQuery = new URLSearchParams(location.search);
+
 /** From the link that a server with local sign-in prints. */
-export const accessCode = new URLSearchParams(location.search).get('access_code');
+export const accessCode = launchQuery.get('access_code');
+
+/** The notification whose tap opened this tab. */
+export const tappedReminder = launchQuery.get('reminder');
+// Or a reload would answer it again.
+if (tappedReminder) history.replaceState(null, '', '/');
 
 /** The sign-in popup only hands its answer back to the tab that opened it. */
 export const isSignInWindow = () =>

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { dayIn } from '../domain/days.js';
 import { readClock } from './clock.js';
+import { tappedReminder } from './launch.web.js';
 
 // A browser cannot hold a notification for later, so the page waits for each one while it is open.
 
@@ -8,26 +9,21 @@ const LOOK_EVERY_MS = 5000;
 const PERMISSIONS = { granted: 'granted', default: 'undecided', denied: 'blocked' };
 
 const waiting = new Map();
-const shown = new Map();
-const listeners = new Set();
 let timer;
 let token;
 
 const permission = async () => PERMISSIONS[window.Notification?.permission] ?? 'blocked';
 
+// Browsers on phones show notifications only through the service worker.
 async function showNow({ id, title, body }) {
-  const options = { body, tag: id, icon: '/icons/192.png' };
-  // Chrome on Android shows notifications only through a service worker.
-  if (/Android/.test(navigator.userAgent)) {
-    await (await navigator.serviceWorker.ready).showNotification(title, options);
-    return;
-  }
-  const notification = new Notification(title, options);
-  notification.onclick = () => {
-    window.focus();
-    listeners.forEach((listener) => listener({ notificationId: id, action: 'open' }));
-  };
-  shown.set(id, notification);
+  const registration = await navigator.serviceWorker.ready;
+  await registration.showNotification(title, { body, tag: id, icon: '/icons/192.png' });
+}
+
+async function closeShown(filter) {
+  const registration = await navigator.serviceWorker?.getRegistration();
+  if (!registration?.active) return;
+  for (const notification of await registration.getNotifications(filter)) notification.close();
 }
 
 function showWhatIsDue() {
@@ -65,14 +61,16 @@ export const push = {
 
   async cancelAll() {
     waiting.clear();
-    shown.forEach((notification) => notification.close());
-    shown.clear();
+    await closeShown();
   },
 
-  dismiss: async (id) => shown.get(id)?.close(),
+  dismiss: (tag) => closeShown({ tag }),
 
+  /** Hears from public/notificationTaps.js. */
   watchAnswers(onAnswer) {
-    listeners.add(onAnswer);
-    return () => listeners.delete(onAnswer);
+    const onMessage = ({ data }) => onAnswer({ notificationId: data.notificationId, action: 'open' });
+    if (tappedReminder) onAnswer({ notificationId: tappedReminder, action: 'open' });
+    navigator.serviceWorker?.addEventListener('message', onMessage);
+    return () => navigator.serviceWorker?.removeEventListener('message', onMessage);
   },
 };
