@@ -99,7 +99,7 @@ test("check 11: a member's edit reaches the owner under their name, until they a
   await invite(page, 'member@example.com');
   await expect(shown(page, '2 of 5 people')).toBeVisible();
 
-  const phone = await newDevice();
+  const phone = await newDevice({ permissions: ['notifications'] });
   await signIn(phone, { name: 'Member' });
   await openFamily(phone);
   await expect(shown(phone, 'Owner invited you')).toBeVisible();
@@ -119,6 +119,9 @@ test("check 11: a member's edit reaches the owner under their name, until they a
   await box(phone, 'Name').fill('Oat milk');
   await button(phone, 'Save').click();
   await expect.poll(() => storedItems(owner)).toMatchObject([{ name: 'Oat milk' }]);
+  await button(phone, 'Back').click();
+  await openTab(phone, 'Settings');
+  await expect(shown(phone, 'Oat milk expires tomorrow')).toBeVisible();
 
   await page.goto('/');
   await expect(button(page, /^Oat milk,/)).toBeVisible();
@@ -130,7 +133,9 @@ test("check 11: a member's edit reaches the owner under their name, until they a
   await button(page, /^Member/).click();
   await tapAndConfirm(page, 'Remove from family');
   await expect(shown(page, 'Member was removed')).toBeVisible();
-  await phone.goto(new URL('/', phone.url()).href);
+  await button(phone, /^Sync now/).click();
+  await expect(shown(phone, 'None scheduled')).toBeVisible();
+  await openTab(phone, 'Home');
   await expect(shown(phone, 'Nothing tracked yet')).toBeVisible();
 });
 
@@ -166,6 +171,12 @@ test('a family is handed over, left and dissolved', async ({ page, context, newD
 
   const phone = await newDevice();
   await signIn(phone, { name: 'Heir' });
+  await openTab(phone, 'Settings');
+  await button(phone, 'Delete account').click();
+  await box(phone, 'Type DELETE to confirm').fill('DELETE');
+  await button(phone.getByRole('dialog'), 'Delete account').click();
+  await expect(phone.getByRole('dialog')).toContainText('Transfer or dissolve your family first.');
+  await button(phone, 'Cancel').click();
   await openFamily(phone);
   await tapAndConfirm(phone, 'Dissolve family');
   await expect(shown(phone, '1 of 5 people')).toBeVisible();

@@ -1,8 +1,8 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { phone } from 'expo-notifications';
 import { RefreshControl } from 'react-native';
 import { device } from '../../testing/phone/device.js';
-import { button, inDays, press, renderApp, setOnline } from '../../testing/phone/renderApp.js';
+import { button, inDays, press, renderApp, setOnline, signIn } from '../../testing/phone/renderApp.js';
 import { refusal } from '../../testing/phone/standIn.js';
 
 const MILK = { name: 'Milk', date: inDays(10) };
@@ -56,4 +56,26 @@ test('an account deleted on another device leaves no database and no reminder on
 
   await button('Sign in with Google');
   expect([device.databases.size, phone.armed()]).toEqual([0, []]);
+});
+
+test('an edit made while signing out waits on the server is sent at the next sign-in', async () => {
+  const standIn = await renderApp({ items: [MILK] });
+  let answerSignOut;
+  standIn.routes['POST /auth/signout'] = () => new Promise((resolve) => (answerSignOut = resolve));
+  await press('Settings', 'tab');
+  await press('Sign out');
+  await screen.findByText(/Your items stay in your account/);
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+  await waitFor(() => expect(answerSignOut).toBeDefined());
+
+  await press('Home', 'tab');
+  await press(/^Milk,/);
+  await press('Mark used');
+  await screen.findByText('Milk marked used');
+  await act(async () => answerSignOut({}));
+  await button('Sign in with Google');
+  expect(standIn.records('item')).toMatchObject([{ state: 'active' }]);
+  await signIn();
+
+  await waitFor(() => expect(standIn.records('item')).toMatchObject([{ state: 'used' }]));
 });
