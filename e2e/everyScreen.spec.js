@@ -1,6 +1,6 @@
-import sharp from 'sharp';
 import { seedHousehold } from '../scripts/demo/seed.js';
-import { button, expect, expectAccessible, inDays, storedItems, test } from './support/index.js';
+import { answerScans, blankJpeg, chooseImage } from './support/images.js';
+import { button, expect, expectAccessible, storedItems, test } from './support/index.js';
 import { enlargeText, layoutFaults } from './support/largeText.js';
 
 const SMALLEST_TARGET = 44;
@@ -21,22 +21,8 @@ async function dismiss(page) {
 }
 
 async function scanReceipt(page) {
-  const suggestion = {
-    name: 'Milk',
-    date: inDays(5),
-    quantity: 2,
-    unit: 'l',
-    category: 'Food',
-    confidence: 0.6,
-  };
-  await page.route('**/scans', (route) =>
-    route.fulfill({ json: { status: 'done', suggestions: [suggestion] } }),
-  );
-  const buffer = await sharp({ create: { width: 64, height: 64, channels: 3, background: 'white' } })
-    .jpeg()
-    .toBuffer();
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap('Choose an image')(page)]);
-  await chooser.setFiles({ name: 'receipt.jpg', mimeType: 'image/jpeg', buffer });
+  await answerScans(page);
+  await chooseImage(page, 'Choose an image', await blankJpeg(64, 64));
   await expect(button(page, 'Save selected')).toBeVisible();
 }
 
