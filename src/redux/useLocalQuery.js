@@ -1,26 +1,35 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useStore } from 'react-redux';
 import { selectActivityVersion } from './selectors.js';
 
 /** Reads from the local database what Redux does not hold, again whenever activity or `key` changes. */
 export function useLocalQuery(read, key) {
-  const dispatch = useDispatch();
-  const version = useSelector(selectActivityVersion);
+  const store = useStore();
   const [answer, setAnswer] = useState({});
   const readNow = useEffectEvent(() =>
-    dispatch(async (_, __, { localStore }) => localStore && read(localStore)),
+    store.dispatch(async (_, __, { localStore }) => localStore && read(localStore)),
   );
 
+  // Not useSelector, which would draw the old answer once more before the new one has come.
   useEffect(() => {
     let wanted = true;
-    readNow().then(
-      (result) => wanted && setAnswer({ result: result ?? undefined }),
-      (error) => wanted && setAnswer({ error }),
-    );
+    let readAt;
+    function follow() {
+      const version = selectActivityVersion(store.getState());
+      if (version === readAt) return;
+      readAt = version;
+      readNow().then(
+        (result) => wanted && setAnswer({ result: result ?? undefined }),
+        (error) => wanted && setAnswer({ error }),
+      );
+    }
+    const unsubscribe = store.subscribe(follow);
+    follow();
     return () => {
       wanted = false;
+      unsubscribe();
     };
-  }, [version, key]);
+  }, [store, key]);
 
   if (answer.error) throw answer.error;
   return answer.result;

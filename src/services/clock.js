@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 import { dayIn } from '../domain/days.js';
-import { currentZone } from '../utils/currentZone.js';
+import { readZone } from '../utils/currentZone.js';
 
 // One long timer would sleep with the device and ignore a changed clock, so the clock is read often instead.
 const LOOK_EVERY_MS = 15_000;
@@ -8,7 +8,7 @@ const JUMP_MS = 60_000;
 
 export function readClock() {
   const now = Date.now();
-  const timeZone = currentZone();
+  const timeZone = readZone();
   return { now, today: dayIn(now, timeZone), timeZone };
 }
 

@@ -6,6 +6,8 @@ import { tappedReminder } from './launch.web.js';
 // A browser cannot hold a notification for later, so the page waits for each one while it is open.
 
 const LOOK_EVERY_MS = 5000;
+// A phone answers a moment later too, which lets a change be drawn before its reminders are planned.
+const DRAW_FIRST_MS = 100;
 const PERMISSIONS = { granted: 'granted', default: 'undecided', denied: 'blocked' };
 
 const waiting = new Map();
@@ -46,8 +48,7 @@ export const push = {
   },
 
   async pending() {
-    // A phone answers a moment later too, which lets a change be drawn before its reminders are planned.
-    await new Promise((resolve) => setTimeout(resolve));
+    await new Promise((resolve) => setTimeout(resolve, DRAW_FIRST_MS));
     return [...waiting.values()];
   },
 
