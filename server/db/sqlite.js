@@ -21,6 +21,8 @@ function openFile(file) {
   // With WAL alone, a power cut can undo a commit that was already acknowledged.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  // About 40 MB. One full push fills the default, and each would then write the same index pages twice.
+  database.pragma('wal_autocheckpoint = 10000');
 
   const statements = new Map();
   return {

@@ -1,4 +1,4 @@
-import { gzipSync, strToU8 } from 'fflate';
+import { gzip as compress } from 'pako/browser/deflate';
 
 export const DEFAULT_TIMEOUT_MS = 15_000;
 // Once the server has begun to answer, a slow line gets longer to finish.
@@ -34,7 +34,7 @@ export function encodeBody({ body, contentType, gzip }) {
   const headers = { 'content-type': 'application/json' };
   if (!gzip || text.length < GZIP_FROM) return { body: text, headers };
   return {
-    body: gzipSync(strToU8(text), { mtime: 0 }),
+    body: compress(text, { level: 3 }),
     headers: { ...headers, 'content-encoding': 'gzip' },
   };
 }

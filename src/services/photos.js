@@ -1,10 +1,9 @@
+import { fromByteArray, toByteArray } from 'base64-js';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
-import { strFromU8, strToU8 } from 'fflate';
 import { LIMITS } from '../domain/limits.js';
 
 const JPEG_QUALITY = 0.8;
-const LATIN_1 = true;
 
 /** Encoding afresh also drops the place where the photo was taken. */
 async function shrinkToJpeg({ uri, width, height }) {
@@ -14,7 +13,7 @@ async function shrinkToJpeg({ uri, width, height }) {
   }
   const image = await editor.renderAsync();
   const { base64 } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true });
-  return strToU8(atob(base64), LATIN_1);
+  return toByteArray(base64);
 }
 
 /** From 'camera' or 'library': `{ bytes }` of a JPEG, `{ denied: true }`, or `{}` if nothing was chosen. */
@@ -26,4 +25,4 @@ export async function obtainPhoto(from) {
   return canceled ? {} : { bytes: await shrinkToJpeg(assets[0]) };
 }
 
-export const jpegUri = (bytes) => `data:image/jpeg;base64,${btoa(strFromU8(bytes, LATIN_1))}`;
+export const jpegUri = (bytes) => `data:image/jpeg;base64,${fromByteArray(bytes)}`;

@@ -28,12 +28,15 @@ async function allOnceSettled(promises) {
 const AS_SENT = { status: 200 };
 const wentInAsSent = ({ status, record }) => status === 200 && !record;
 
-/** Finishes with the oldest changes, if so far it was only noted that the server took them as sent. */
-async function fileAccepted(store) {
+/**
+ * Finishes with the oldest changes, if so far it was only noted that the server took them as sent.
+ * `lastSent` spares reading them again.
+ */
+async function fileAccepted(store, lastSent) {
   const limit = store.state().acceptedCount;
   if (!limit) return;
   async function file(draft) {
-    const changes = await readOldestChanges(draft.sqlite, { limit });
+    const changes = lastSent ?? (await readOldestChanges(draft.sqlite, { limit }));
     await applyAnswers(
       draft,
       changes,
@@ -75,19 +78,21 @@ export async function pushQueue(link) {
   }
 
   // With a long queue, the phone files the last push and packs the next while the server works on this one.
-  async function workAhead(changes) {
+  async function workAhead(changes, lastSent) {
     if (changes.length < PUSH_SIZE && !store.state().acceptedCount) return null;
     await letRequestLeave();
-    await fileAccepted(store);
+    await fileAccepted(store, lastSent);
     return pack((sqlite) => readChangesAfter(sqlite, changes.at(-1)));
   }
 
   await fileAccepted(store);
   let batch = await pack();
+  let lastSent;
   while (batch) {
     const { changes, send } = batch;
-    const [next, answer] = await allOnceSettled([workAhead(changes), timed(now, send)]);
+    const [next, answer] = await allOnceSettled([workAhead(changes, lastSent), timed(now, send)]);
     const moreWait = await takeAnswers(link, changes, answer, { isHurried: Boolean(next) });
+    lastSent = changes;
     batch = moreWait && (next ?? (await pack()));
   }
 }
