@@ -101,8 +101,9 @@ test("check 11: a member's edit reaches the owner under their name, until they a
 
   const phone = await newDevice({ permissions: ['notifications'] });
   await signIn(phone, { name: 'Member' });
-  await openFamily(phone);
   await expect(shown(phone, 'Owner invited you')).toBeVisible();
+  await button(phone, 'Answer').click();
+  await expect(button(phone, 'Accept')).toBeVisible();
   await expectAccessible(phone);
   await button(phone, 'Decline').click();
   await expect(shown(phone, 'Share with your household')).toBeVisible();
@@ -113,6 +114,8 @@ test("check 11: a member's edit reaches the owner under their name, until they a
   await expect(button(phone, 'Leave family')).toBeVisible();
 
   await phone.goto(new URL('/', phone.url()).href);
+  await expect(button(phone, /^Milk,/)).toBeVisible();
+  await expect(button(phone, 'Answer')).toBeHidden();
   await openItem(phone, 'Milk');
   await button(phone, 'Edit').click();
   await expect(shown(phone, 'Photos come with Plus.')).toBeHidden();

@@ -8,6 +8,9 @@ const REFRESH_MS = 30_000;
 
 export const useFamily = () => useQuery({ queryKey, queryFn: fetchFamily, refetchInterval: REFRESH_MS });
 
+/** Asks at launch and on each return to the app. */
+export const useInvitesForMe = () => useQuery({ queryKey, queryFn: fetchFamily }).data?.invitesForMe ?? [];
+
 /** `mutate(call)` runs one of the family calls. Spaces, people and the profile follow by a sync. */
 export function useFamilyChange() {
   const dispatch = useDispatch();

@@ -10,6 +10,7 @@ import Card from '../components/Card.js';
 import CountCards from '../components/CountCards.js';
 import EmptyState from '../components/EmptyState.js';
 import IconButton from '../components/IconButton.js';
+import InviteBanner from '../components/InviteBanner.js';
 import ItemRow from '../components/ItemRow.js';
 import ReleaseBanner from '../components/ReleaseBanner.js';
 import ReminderBanner from '../components/ReminderBanner.js';
@@ -59,6 +60,7 @@ export default function HomeScreen({ navigation }) {
     >
       {!synced && <FirstSyncBanner />}
       <ReleaseBanner />
+      <InviteBanner />
       <ReminderBanner />
       <CountCards onOpen={openStatus} />
       <BuddyCard />

@@ -92,6 +92,7 @@ export default {
     locked:
       'With a family plan you invite up to four people to your shared spaces. An invite for you appears here.',
     invitedBy: '{{name}} invited you to their family',
+    answer: 'Answer',
     accept: 'Accept',
     decline: 'Decline',
     seats: '{{used}} of {{limit}} people',
@@ -105,9 +106,8 @@ export default {
     invited: 'Invited {{email}}',
     tell: 'Tell them',
     actOn: '{{action}}: {{email}}',
-    word: 'Join my family in Expiry Tracker. Sign in as {{email}}, then accept in Settings › Spaces & Family › Family.',
-    cannotShare:
-      'Sharing is not available here. Ask them to sign in and open Settings › Spaces & Family › Family.',
+    word: 'Join my family in Expiry Tracker. Sign in as {{email}}, and the invite is on Home.',
+    cannotShare: 'Sharing is not available here. Ask them to sign in, and the invite is on their Home.',
     revoke: 'Revoke',
     remove: 'Remove from family',
     removeTitle: 'Remove {{name}}?',
