@@ -4,6 +4,9 @@ import { makeStyles, RADIUS, SPACE, useTheme } from '../theme/index.js';
 import AppText from './AppText.js';
 import Icon from './Icon';
 
+// More digits would hide the icon.
+const MOST_IN_BUBBLE = 99;
+
 /** An icon in a circle. `bubble` is a count of expired items. */
 function IconWell({ icon, size = 40, bubble = 0, tone = 'brand' }) {
   const styles = useStyles();
@@ -13,7 +16,7 @@ function IconWell({ icon, size = 40, bubble = 0, tone = 'brand' }) {
       {bubble > 0 && (
         <View style={styles.bubble}>
           <AppText variant="tag" tone="onExpired" numberOfLines={1} maxFontSizeMultiplier={1}>
-            {bubble}
+            {bubble > MOST_IN_BUBBLE ? `${MOST_IN_BUBBLE}+` : bubble}
           </AppText>
         </View>
       )}

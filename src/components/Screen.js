@@ -2,10 +2,10 @@ import { useContext } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, SPACE } from '../theme/index.js';
-import { BAR_TEXT_SCALE, ButtonScaleContext } from '../utils/useLargeText.js';
 import FieldScrollView from './FieldScrollView.js';
 import { AboveTabsContext } from './AboveTabsContext.js';
 import Header from './Header.js';
+import ScreenFooter from './ScreenFooter.js';
 import SyncBanner from './SyncBanner.js';
 
 /** With `scroll={false}` the children fill the screen with no gutters. `footer` stays above the keyboard. */
@@ -35,11 +35,7 @@ export default function Screen({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer && (
-          <View style={styles.footer}>
-            <ButtonScaleContext value={BAR_TEXT_SCALE}>{footer}</ButtonScaleContext>
-          </View>
-        )}
+        {footer && <ScreenFooter>{footer}</ScreenFooter>}
       </KeyboardAvoidingView>
     </View>
   );
@@ -49,12 +45,4 @@ const useStyles = makeStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
   content: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.xl },
-  footer: {
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.sm,
-    borderTopWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
-  },
 }));

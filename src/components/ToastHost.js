@@ -6,17 +6,18 @@ import { useDispatch, useSelector } from 'react-redux';
 import { undoChanges } from '../redux/itemActions.js';
 import { toastHidden } from '../redux/slices/toastSlice.js';
 import { makeStyles, RADIUS, SHADOW, SPACE } from '../theme/index.js';
+import { useSignal } from '../utils/signal.js';
 import AppText from './AppText.js';
+import { barsHeight } from './ScreenFooter.js';
 import Tappable from './Tappable.js';
 
 const SHOWN_MS = 7000;
-const ABOVE_BOTTOM_BAR = 80;
 
 export default function ToastHost() {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useDispatch();
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useSafeAreaInsets().bottom + useSignal(barsHeight) + SPACE.md;
   const toast = useSelector((state) => state.toast);
 
   useEffect(() => {
@@ -28,7 +29,7 @@ export default function ToastHost() {
 
   if (!toast) return null;
   return (
-    <View role="status" style={[styles.toast, { bottom: bottom + ABOVE_BOTTOM_BAR }]}>
+    <View role="status" style={[styles.toast, { bottom }]}>
       <AppText tone="onInverse" style={styles.message}>
         {toast.message}
       </AppText>

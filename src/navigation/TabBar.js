@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../components/AppText.js';
 import Icon from '../components/Icon';
 import Tappable from '../components/Tappable.js';
-import { makeStyles, SPACE, useTheme } from '../theme/index.js';
+import { makeStyles, TAB_BAR_HEIGHT, useTheme } from '../theme/index.js';
 
 export default function TabBar({ state, descriptors, navigation }) {
   const { t } = useTranslation();
@@ -52,5 +52,5 @@ export default function TabBar({ state, descriptors, navigation }) {
 
 const useStyles = makeStyles((colors) => ({
   bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: SPACE.sm },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, height: TAB_BAR_HEIGHT },
 }));

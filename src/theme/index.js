@@ -8,6 +8,7 @@ export { STATUS_TONES } from './palettes.js';
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const RADIUS = { control: 8, card: 12, pill: 20 };
 export const TOUCH = 44;
+export const TAB_BAR_HEIGHT = 60;
 export const COLUMN_WIDTH = 430;
 export const SHADOW = {
   card: { boxShadow: '0 1px 2px rgba(0, 0, 0, 0.1)' },

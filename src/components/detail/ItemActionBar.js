@@ -34,4 +34,4 @@ export default function ItemActionBar({ item }) {
   );
 }
 
-const styles = StyleSheet.create({ bar: { flexDirection: 'row' }, action: { flex: 1 } });
+const styles = StyleSheet.create({ bar: { flexDirection: 'row' }, action: { flexGrow: 1 } });

@@ -100,7 +100,13 @@ export default function ListControls({ list }) {
 }
 
 const styles = StyleSheet.create({
-  searchLine: { flexDirection: 'row', alignItems: 'center', paddingStart: SPACE.lg, paddingEnd: SPACE.sm },
+  searchLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingStart: SPACE.lg,
+    paddingEnd: SPACE.xs,
+  },
   strip: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
   summary: {
     flexDirection: 'row',

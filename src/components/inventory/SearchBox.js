@@ -41,4 +41,4 @@ function SearchBox({ value, onChange, items }) {
 
 export default memo(SearchBox);
 
-const styles = StyleSheet.create({ box: { flex: 1, paddingStart: SPACE.md, marginEnd: SPACE.xs } });
+const styles = StyleSheet.create({ box: { flex: 1, paddingStart: SPACE.md } });
