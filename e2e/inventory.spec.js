@@ -7,6 +7,7 @@ import {
   itemRow,
   itemRows,
   openTab,
+  scrollDownTo,
   shown,
   test,
 } from './support/index.js';
@@ -131,6 +132,7 @@ test('a long list mounts a screenful, scrolls to its end, and keeps its place', 
   await button(page, 'Sort and group').click();
   await page.getByRole('radio', { name: 'Name' }).click();
   await button(page, 'Done').click();
+  await expect(button(page, 'Sort and group')).toBeFocused();
   await button(page, /^Tin 0,/).focus();
   for (const next of [1, 2, 3, 4]) {
     await page.keyboard.press('Tab');
@@ -138,11 +140,7 @@ test('a long list mounts a screenful, scrolls to its end, and keeps its place', 
   }
 
   const last = button(page, /^Tin 699,/);
-  await page.mouse.move(200, 400);
-  await expect(async () => {
-    await page.mouse.wheel(0, 100_000);
-    await expect(last).toBeInViewport({ timeout: 500 });
-  }).toPass();
+  await scrollDownTo(page, last);
   expect(await itemRows(page).count()).toBeLessThan(20);
 
   await last.click();

@@ -3,12 +3,14 @@ import { aSpace } from '../server/testing/records.js';
 import {
   box,
   button,
+  chip,
   expect,
   expectAccessible,
   expectRows,
   inDays,
   itemRow,
   openTab,
+  scrollDownTo,
   seedItems,
   shown,
   storedItems,
@@ -56,6 +58,48 @@ test('a selection is deleted, recategorized or renewed at once, with one Undo', 
     'Jam 2099-02-01 <b>100% (a\\b)</b>',
     'Tea 2099-03-01 ',
   ]);
+});
+
+test('Undo stays clear of a selection’s actions', async ({ page, signIn }) => {
+  await signIn(page, { items: [{ name: 'Jam' }, { name: 'Tea' }] });
+  await openTab(page, 'Inventory');
+  await button(page, 'Select').click();
+  await itemRow(page, 'Jam').click();
+  await button(page, 'Used').click();
+  await button(page, 'Select').click();
+
+  async function roomBetween() {
+    const [undo, more] = await Promise.all(['Undo', 'More'].map((name) => button(page, name).boundingBox()));
+    return more.y - (undo.y + undo.height);
+  }
+  await expect.poll(roomBetween).toBeGreaterThan(0);
+});
+
+test('of hundreds of locations, few are drawn and each can be reached', async ({ page, signIn }) => {
+  const items = Array.from({ length: 250 }, (_, index) => ({
+    name: `Tin ${index}`,
+    location: `Box ${index}`,
+  }));
+  await signIn(page, { items });
+  await openTab(page, 'Inventory');
+  await button(page, 'Filter').click();
+  await expect(chip(page, /^Box/)).toHaveCount(16);
+  await button(page, 'Show more').click();
+  await button(page, 'Show more').click();
+  await chip(page, 'Box 249').click();
+  await button(page, 'Show 1 item').click();
+  await expectRows(page, ['Tin 249']);
+  await button(page, 'Filter').click();
+  await expect(chip(page, 'Box 249')).toBeChecked();
+  await button(page, 'Show 1 item').click();
+
+  await button(page, 'Browse').click();
+  const last = button(page, /^Box 249,/);
+  await scrollDownTo(page, last);
+  expect(await button(page, /^Box/).count()).toBeLessThan(100);
+  await last.click();
+  await expect(page.getByRole('heading', { name: 'Box 249' })).toBeVisible();
+  await expectRows(page, ['Tin 249']);
 });
 
 test('a place fills in a new item, and clearing it reaches used items too', async ({ page, signIn }) => {

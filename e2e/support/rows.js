@@ -15,3 +15,12 @@ export const expectRows = (page, names) =>
       ),
     )
     .toEqual(names);
+
+/** A long list grows as it is scrolled, so this takes many turns of the wheel. */
+export async function scrollDownTo(page, row) {
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 100_000);
+    await expect(row).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+}

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { t } from '../i18n/index.js';
 import { SPACE } from '../theme/index.js';
 import { createSignal } from '../utils/signal.js';
+import { useFirstFew } from '../utils/useFirstFew.js';
 import Button from './Button.js';
 import DialogFrame from './DialogFrame.js';
 import Row from './Row.js';
@@ -33,14 +34,18 @@ function Confirmation({ title, message, confirmLabel, danger, close }) {
   return <DialogFrame title={title} message={message} footer={footer} />;
 }
 
+const FIRST_OPTIONS = 20;
+
 function Options({ title, message, options, close }) {
+  const { shown, showMore } = useFirstFew(options, FIRST_OPTIONS);
   const footer = <Button kind="plain" label={t('common.cancel')} onPress={() => close()} />;
   return (
     <DialogFrame title={title} message={message} footer={footer}>
       <View style={{ marginHorizontal: -SPACE.lg }}>
-        {options.map(({ value, label, ...row }, index) => (
+        {shown.map(({ value, label, ...row }, index) => (
           <Row key={index} title={label} onPress={() => close(value)} {...row} />
         ))}
+        {showMore && <Button kind="plain" label={t('common.showMore')} onPress={showMore} />}
       </View>
     </DialogFrame>
   );

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import CardList from '../components/CardList.js';
 import EmptyState from '../components/EmptyState.js';
 import ItemRow from '../components/ItemRow.js';
 import Screen from '../components/Screen.js';
@@ -9,7 +9,6 @@ import { itemOrder } from '../domain/order.js';
 import { isActive } from '../domain/status.js';
 import { locale } from '../i18n/format.js';
 import { selectItems } from '../redux/selectors.js';
-import { SPACE } from '../theme/index.js';
 
 /** The items of a tapped notification that are still active, high priority first as it names them. */
 export default function DueScreen({ navigation, route }) {
@@ -27,10 +26,9 @@ export default function DueScreen({ navigation, route }) {
   const open = ({ id }) => navigation.navigate('ItemDetail', { id });
   return (
     <Screen title={t('reminders.due.title')} scroll={false}>
-      <FlatList
+      <CardList
         data={items}
         renderItem={({ item }) => <ItemRow item={item} onPress={open} />}
-        contentContainerStyle={styles.list}
         ListEmptyComponent={
           <EmptyState
             icon="checkmark-done-outline"
@@ -42,5 +40,3 @@ export default function DueScreen({ navigation, route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ list: { padding: SPACE.lg, gap: SPACE.sm } });

@@ -1,10 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import AppText from '../components/AppText.js';
 import Button from '../components/Button.js';
 import Card from '../components/Card.js';
+import CardList from '../components/CardList.js';
 import { confirm } from '../components/dialogs.js';
 import EmptyState from '../components/EmptyState.js';
 import Row from '../components/Row.js';
@@ -72,10 +73,9 @@ export default function RefusedScreen() {
   const refused = useSelector(selectRefused);
   return (
     <Screen title={t('settings.refused.title')} scroll={false}>
-      <FlatList
+      <CardList
         data={refused}
         renderItem={({ item }) => <RefusedItem entry={item} />}
-        contentContainerStyle={styles.list}
         ListHeaderComponent={
           refused.length > 0 ? <AppText tone="muted">{t('settings.refused.intro')}</AppText> : null
         }
@@ -92,7 +92,6 @@ export default function RefusedScreen() {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACE.md, padding: SPACE.lg, paddingTop: SPACE.xs },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import Button from '../components/Button.js';
 import Card from '../components/Card.js';
+import CardList from '../components/CardList.js';
 import { confirm } from '../components/dialogs.js';
 import EmptyState from '../components/EmptyState.js';
 import IconButton from '../components/IconButton.js';
@@ -57,18 +58,20 @@ export default function TemplatesScreen({ navigation }) {
   return (
     <Screen
       title={t('templates.title')}
+      scroll={false}
       footer={<Button icon="add" label={t('templates.create')} onPress={create} />}
     >
-      {templates.length === 0 && (
-        <EmptyState
-          icon="copy-outline"
-          title={t('templates.empty.title')}
-          message={t('templates.empty.message')}
-        />
-      )}
-      {templates.map((template) => (
-        <TemplateCard key={template.id} template={template} navigation={navigation} />
-      ))}
+      <CardList
+        data={templates}
+        renderItem={({ item }) => <TemplateCard template={item} navigation={navigation} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="copy-outline"
+            title={t('templates.empty.title')}
+            message={t('templates.empty.message')}
+          />
+        }
+      />
     </Screen>
   );
 }

@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { formatMoment } from '../../i18n/format.js';
 import { selectNameOf } from '../../redux/selectors.js';
 import { useLocalQuery } from '../../redux/useLocalQuery.js';
 import { ACTION_ICONS } from '../../utils/icons.js';
+import { useFirstFew } from '../../utils/useFirstFew.js';
 import Button from '../Button.js';
 import Card from '../Card.js';
 import { present } from '../dialogs.js';
@@ -13,14 +13,13 @@ import Section from '../Section.js';
 import VersionDialog from './VersionDialog.js';
 
 const FIRST_SHOWN = 5;
-const SHOWN_PER_TAP = 50;
 
 export default function ItemHistory({ item }) {
   const { t } = useTranslation();
   const nameOf = useSelector(selectNameOf);
   const entries = useLocalQuery((localStore) => localStore.activityOf(item.id), item.id);
-  const [limit, setLimit] = useState(FIRST_SHOWN);
-  if (!entries?.length) return null;
+  const { shown, showMore } = useFirstFew(entries ?? [], FIRST_SHOWN);
+  if (shown.length === 0) return null;
 
   function renderEntry({ id, action, userId, at, undoes, overwritten }) {
     const special = (overwritten && 'overwritten') || (undoes && 'undone');
@@ -46,14 +45,8 @@ export default function ItemHistory({ item }) {
   return (
     <Section title={t('detail.history.title')}>
       <Card padded={false}>
-        {entries.slice(0, limit).map(renderEntry)}
-        {entries.length > limit && (
-          <Button
-            kind="plain"
-            label={t('detail.history.earlier')}
-            onPress={() => setLimit(limit + SHOWN_PER_TAP)}
-          />
-        )}
+        {shown.map(renderEntry)}
+        {showMore && <Button kind="plain" label={t('detail.history.earlier')} onPress={showMore} />}
       </Card>
     </Section>
   );

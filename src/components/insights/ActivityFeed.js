@@ -42,7 +42,7 @@ export default function ActivityFeed() {
         {entries.slice(0, shown).map(({ id, itemId, userId, action, at, undoes }) => (
           <Row
             key={id}
-            icon={undoes ? 'arrow-undo-outline' : ACTION_ICONS[action]}
+            icon={ACTION_ICONS[undoes ? 'undone' : action]}
             title={items.get(itemId)?.name ?? t('insights.feed.goneItem')}
             subtitle={t('insights.feed.entry', {
               action: t(undoes ? 'insights.feed.undone' : `action.${action}`),
@@ -54,7 +54,7 @@ export default function ActivityFeed() {
         ))}
       </Card>
       {entries.length > shown && (
-        <Button kind="plain" label={t('insights.feed.more')} onPress={() => setShown(shown + PAGE)} />
+        <Button kind="plain" label={t('common.showMore')} onPress={() => setShown(shown + PAGE)} />
       )}
     </>
   );

@@ -5,6 +5,7 @@ export default {
     cancel: 'Cancel',
     delete: 'Delete',
     done: 'Done',
+    showMore: 'Show more',
     undo: 'Undo',
     close: 'Close',
     back: 'Back',

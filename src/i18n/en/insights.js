@@ -27,7 +27,6 @@ export default {
     entry: '{{action}} · {{person}} · {{moment}}',
     undone: 'Undone',
     goneItem: 'Removed item',
-    more: 'Show more',
   },
   badge: {
     earned: 'Earned',
