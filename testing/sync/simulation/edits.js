@@ -1,9 +1,10 @@
 // What people do on a phone. Each takes the simulation and the phone.
 import assert from 'node:assert/strict';
+import { DAY_MS } from '../../../src/domain/days.js';
 import { anItem } from '../records.js';
 
 // Wider than any delay on the simulated line, and far narrower than any clock error.
-const STAMP_TOLERANCE_MS = 5 * 60_000;
+export const STAMP_TOLERANCE_MS = 5 * 60_000;
 
 const spacesOn = (phone) => [...phone.shown.spaces.values()];
 const ownSpacesOn = (phone) => spacesOn(phone).filter((space) => space.ownerId === phone.userId);
@@ -14,12 +15,13 @@ function anItemOn({ random }, phone) {
   return random.oneIn(2) ? items[0] : random.oneOf(items);
 }
 
-async function saveVersion({ world, ledger, touched }, phone, item, fields) {
+async function saveVersion({ world, ledger, touched }, phone, item, fields, clockJump = 0) {
   if (!item) return;
   touched.add(phone.label + item.id);
   const saved = await phone.save('item', { ...item, ...fields, notes: ledger.newVersion(item.notes) });
   ledger.shownAsSaved(saved.notes);
-  assert.ok(Math.abs(saved.updatedAt - world.now()) < STAMP_TOLERANCE_MS, 'a stamp followed a wrong clock');
+  const error = saved.updatedAt - clockJump - world.now();
+  assert.ok(Math.abs(error) < STAMP_TOLERANCE_MS, 'a stamp followed a wrong clock');
 }
 
 function addItem(sim, phone) {
@@ -32,6 +34,16 @@ function addItem(sim, phone) {
 function moveItem(sim, phone) {
   const spaceId = sim.random.oneOf(spacesOn(phone))?.id;
   return spaceId && saveVersion(sim, phone, anItemOn(sim, phone), { spaceId });
+}
+
+/** The clock is set forward between two syncs, so the known offset cannot correct this stamp. */
+async function editInTheFuture(sim, phone) {
+  phone.clockError += DAY_MS;
+  try {
+    await saveVersion(sim, phone, anItemOn(sim, phone), { deleted: false }, DAY_MS);
+  } finally {
+    phone.clockError -= DAY_MS;
+  }
 }
 
 function editSpace({ random }, phone, change) {
@@ -76,6 +88,7 @@ const familyFor = (sim, phone) => (phone.person === 'Owner' ? sim.familyId : nul
 export const EDITS = {
   addItem,
   editItem: (sim, phone) => saveVersion(sim, phone, anItemOn(sim, phone), { deleted: false }),
+  editInTheFuture,
   moveItem,
   deleteItem: (sim, phone) => saveVersion(sim, phone, anItemOn(sim, phone), { deleted: true }),
   addSpace: (sim, phone) => phone.addSpace({ familyId: sim.random.oneOf([null, familyFor(sim, phone)]) }),
@@ -92,6 +105,7 @@ export const EDITS = {
 export const EDIT_WEIGHTS = {
   addItem: 4,
   editItem: 12,
+  editInTheFuture: 1,
   moveItem: 6,
   deleteItem: 3,
   addSpace: 1,

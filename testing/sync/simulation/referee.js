@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { gunzipSync } from 'node:zlib';
 import { DEFAULT_SETTINGS } from '../../../src/domain/choices.js';
+import { STAMP_TOLERANCE_MS } from './edits.js';
 
 function canSee(stored, userId, spaceId) {
   const space = stored.spaces.get(spaceId);
@@ -50,6 +51,13 @@ function checkWrites(before, after, userId) {
   for (const [id, old] of before.spaces) {
     if (old.ownerId !== userId)
       assert.deepEqual(after.spaces.get(id), old, 'a push changed another person’s space');
+  }
+}
+
+function checkStoredItems({ items, spaces }, now) {
+  for (const { spaceId, deleted, updatedAt } of items.values()) {
+    assert.ok(deleted || !spaces.get(spaceId).deleted, 'a live item was left in a deleted space');
+    assert.ok(updatedAt < now + STAMP_TOLERANCE_MS, 'a stamp in the future would win every conflict');
   }
 }
 
@@ -105,6 +113,7 @@ export async function deliverChecked(sim, userId, request) {
   const fresh = answered.filter(({ change }) => !sim.statuses.has(change.id));
   if (fresh.length === 0) assert.deepEqual(after, before, 'a repeated push changed something');
   checkWrites(before, after, userId);
+  checkStoredItems(after, sim.world.now());
   checkWinners(sim, before, fresh);
   if (!sim.restored) checkNoFalseConflict(before, after, fresh);
   for (const { change, result } of answered) {
