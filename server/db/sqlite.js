@@ -23,6 +23,8 @@ function openFile(file) {
   database.pragma('foreign_keys = ON');
   // About 40 MB. One full push fills the default, and each would then write the same index pages twice.
   database.pragma('wal_autocheckpoint = 10000');
+  // Or each bulk insert would copy the pages that it touches to a temporary file.
+  database.pragma('temp_store = MEMORY');
 
   const statements = new Map();
   return {

@@ -133,6 +133,17 @@ export async function openLocalStore({ sqlite, newId, now, onCommit }) {
   const commit = (work, { repeatable } = {}) =>
     inTurn(async () => ((await repeatable?.(sqlite)) ? runUnflushed(work) : runCommit(work)));
 
+  /** For many large commits in a row, each of which would otherwise copy the same index pages out of the WAL. */
+  async function inBulk(work) {
+    const setUp = (pragmas) => inTurn(() => sqlite.execAsync(pragmas));
+    await setUp('PRAGMA wal_autocheckpoint = 10000');
+    try {
+      return await work();
+    } finally {
+      await setUp('PRAGMA wal_autocheckpoint = 1000; PRAGMA wal_checkpoint(TRUNCATE)');
+    }
+  }
+
   return {
     load: () => inTurn(load),
     /** `build` runs in turn, so it sees every earlier commit. It must not wait for the store itself. */
@@ -151,6 +162,7 @@ export async function openLocalStore({ sqlite, newId, now, onCommit }) {
 
     // For the sync engine.
     commit,
+    inBulk,
     newId,
     state: () => state,
   };

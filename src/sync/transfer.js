@@ -85,16 +85,20 @@ export async function pushQueue(link) {
     return pack((sqlite) => readChangesAfter(sqlite, changes.at(-1)));
   }
 
-  await fileAccepted(store);
-  let batch = await pack();
-  let lastSent;
-  while (batch) {
-    const { changes, send } = batch;
-    const [next, answer] = await allOnceSettled([workAhead(changes, lastSent), timed(now, send)]);
-    const moreWait = await takeAnswers(link, changes, answer, { isHurried: Boolean(next) });
-    lastSent = changes;
-    batch = moreWait && (next ?? (await pack()));
+  async function sendFrom(first) {
+    let lastSent;
+    for (let batch = first; batch;) {
+      const { changes, send } = batch;
+      const [next, answer] = await allOnceSettled([workAhead(changes, lastSent), timed(now, send)]);
+      const moreWait = await takeAnswers(link, changes, answer, { isHurried: Boolean(next) });
+      lastSent = changes;
+      batch = moreWait && (next ?? (await pack()));
+    }
   }
+
+  await fileAccepted(store);
+  const first = await pack();
+  await (first?.changes.length === PUSH_SIZE ? store.inBulk(() => sendFrom(first)) : sendFrom(first));
 }
 
 /** Pulls until the server has no more, and resolves to the last page. */
