@@ -1,5 +1,5 @@
-import { shallowEqual } from 'react-redux';
 import { createProgressRecorder } from '../sync/progress.js';
+import { followStore } from './followStore.js';
 import { selectFigures } from './progressSelectors.js';
 import {
   selectActivityVersion,
@@ -17,7 +17,6 @@ const SETTLE_MS = 1000;
 
 /** Keeps the account's badges, streak and Buddy up to date. Returns a function that stops watching. */
 export function watchProgress(store, services) {
-  let seen = {};
   let recordProgress;
   let timer;
 
@@ -31,8 +30,8 @@ export function watchProgress(store, services) {
     };
   }
 
-  async function record() {
-    if (services.localStore !== seen.localStore) return;
+  async function record(localStore) {
+    if (services.localStore !== localStore) return;
     try {
       const written = await recordProgress();
       if (written.length > 0) services.scheduler?.wake();
@@ -42,10 +41,9 @@ export function watchProgress(store, services) {
     }
   }
 
-  function follow() {
-    const state = store.getState();
+  function selectWatched(state) {
     const { localStore } = services;
-    const next = {
+    return {
       localStore,
       // Half an inventory would give wrong figures.
       mayWrite: Boolean(localStore) && selectSynced(state) && !selectReadOnly(state),
@@ -54,17 +52,15 @@ export function watchProgress(store, services) {
       activity: selectActivityVersion(state),
       today: selectToday(state),
     };
-    if (shallowEqual(next, seen)) return;
-    if (localStore !== seen.localStore) recordProgress = createProgressRecorder(localStore, readInputs);
-    seen = next;
-    clearTimeout(timer);
-    if (next.mayWrite) timer = setTimeout(record, SETTLE_MS);
   }
 
-  const unsubscribe = store.subscribe(follow);
-  follow();
+  const stop = followStore(store, selectWatched, ({ localStore, mayWrite }, previous) => {
+    if (localStore !== previous?.localStore) recordProgress = createProgressRecorder(localStore, readInputs);
+    clearTimeout(timer);
+    if (mayWrite) timer = setTimeout(() => record(localStore), SETTLE_MS);
+  });
   return () => {
-    unsubscribe();
+    stop();
     clearTimeout(timer);
   };
 }

@@ -1,5 +1,4 @@
 import { t } from 'i18next';
-import { shallowEqual } from 'react-redux';
 import { reminderTables } from '../db/reminderTables.js';
 import { requestBackgroundRuns } from '../services/backgroundTask';
 import { readClock, watchClock } from '../services/clock.js';
@@ -7,6 +6,7 @@ import { push } from '../services/push';
 import { answerReminder } from '../services/reminders/answers.js';
 import { current } from '../services/reminders/current.js';
 import { createPlanner } from '../services/reminders/planner.js';
+import { followStore } from './followStore.js';
 import { replanReminders } from './slices/remindersSlice.js';
 
 export const registerPush = () => push.register();
@@ -21,7 +21,6 @@ export function watchReminders(store, app) {
   const inputs = () => app.select(store.getState());
   const replan = () => store.dispatch(replanReminders());
   const unanswered = [];
-  let seen = {};
 
   function readInputs() {
     const { items, reminderHour, readOnly } = inputs();
@@ -51,18 +50,14 @@ export function watchReminders(store, app) {
     }
   }
 
-  function follow() {
-    const localStore = app.localStore();
-    const next = { ...inputs(), localStore };
-    if (shallowEqual(next, seen)) return;
-    if (localStore !== seen.localStore) {
+  function follow({ localStore }, previous) {
+    if (localStore !== previous?.localStore) {
       const wording = { t, formatDay: app.formatDay };
       current.planner?.stop();
       current.planner =
         localStore &&
         createPlanner({ push, tables: reminderTables(localStore), readClock, readInputs, wording });
     }
-    seen = next;
     answerWaiting();
     replan();
   }
@@ -72,10 +67,9 @@ export function watchReminders(store, app) {
       unanswered.push(answer);
       answerWaiting();
     }),
-    store.subscribe(follow),
     watchClock(replan),
+    followStore(store, () => ({ ...inputs(), localStore: app.localStore() }), follow),
   ];
-  follow();
   requestBackgroundRuns().catch(console.error);
 
   return () => {

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'react-redux';
+import { followStore } from './followStore.js';
 import { selectActivityVersion } from './selectors.js';
 
 /** Reads from the local database what Redux does not hold, again whenever activity or `key` changes. */
@@ -13,21 +14,15 @@ export function useLocalQuery(read, key) {
   // Not useSelector, which would draw the old answer once more before the new one has come.
   useEffect(() => {
     let wanted = true;
-    let readAt;
-    function follow() {
-      const version = selectActivityVersion(store.getState());
-      if (version === readAt) return;
-      readAt = version;
+    const stop = followStore(store, selectActivityVersion, () => {
       readNow().then(
         (result) => wanted && setAnswer({ result: result ?? undefined }),
         (error) => wanted && setAnswer({ error }),
       );
-    }
-    const unsubscribe = store.subscribe(follow);
-    follow();
+    });
     return () => {
       wanted = false;
-      unsubscribe();
+      stop();
     };
   }, [store, key]);
 
